@@ -1,0 +1,3 @@
+export * from './clock';
+export * from './presets';
+export * from './structure';

@@ -1,0 +1,98 @@
+import { levelName } from '../clock/structure';
+import { LIMITS } from '../limits';
+import { formatMoney } from '../money/currency';
+import { formatChips, formatCountdown, formatSeat, listNames } from '../wording';
+import type { Action, PlayerId, Purchase } from './actions';
+import type { Refusal } from './refusal';
+import type { FloorSettings } from './settings';
+
+/** The log holds ids only, so names come from outside. */
+export interface Vocabulary {
+  nameOf: (playerId: PlayerId) => string;
+  settings: FloorSettings;
+}
+
+export function describeAction(action: Action, vocabulary: Vocabulary): string {
+  const { nameOf, settings } = vocabulary;
+  switch (action.type) {
+    case 'checkIn':
+    case 'rebuy':
+    case 'addOn':
+      return describePurchase(action, vocabulary);
+    case 'eliminate': {
+      const out = listNames(action.playerIds.map(nameOf));
+      return action.by?.length ? `${out} knocked out by ${listNames(action.by.map(nameOf))}` : `${out} knocked out`;
+    }
+    case 'release':
+      return `${nameOf(action.playerId)} is not coming back`;
+    case 'seat':
+      return `${nameOf(action.playerId)} seated at ${formatSeat(action)}`;
+    case 'goToLevel':
+      return action.index < settings.blindStructure.length
+        ? `Clock moved to ${levelName(settings.blindStructure, action.index).toLowerCase()}`
+        : 'Clock moved to a level that was later removed';
+    case 'adjustClock':
+      return `${formatCountdown(Math.abs(action.seconds) * 1000)} ${action.seconds < 0 ? 'taken off' : 'added to'} the clock`;
+    case 'amend':
+      return `Corrected to: ${describeAction(action.action, vocabulary)}`;
+    default:
+      return PLAIN_ACTIONS[action.type];
+  }
+}
+
+const PLAIN_ACTIONS = {
+  start: 'Clock started',
+  pause: 'Clock paused',
+  resume: 'Clock resumed',
+  closeEntries: 'Entries closed',
+  cancel: 'Tournament cancelled',
+  configure: 'Settings saved',
+  undo: 'An earlier line undone',
+};
+
+function describePurchase({ type, playerId, payment }: Purchase, { nameOf, settings }: Vocabulary): string {
+  const verbs = {
+    checkIn: 'checked in',
+    rebuy: settings.rebuy?.isReEntry ? 're-entered' : 'rebought',
+    addOn: 'added on',
+  };
+  const price = payment.amount > 0 ? `for ${formatMoney(payment.amount, settings.currency)}` : 'for free';
+  return `${nameOf(playerId)} ${verbs[type]} ${price}`;
+}
+
+export function describeRefusal(refusal: Refusal, vocabulary: Vocabulary): string {
+  if (refusal.code === 'depended-on') {
+    return `That would make “${describeAction(refusal.blockedBy.action, vocabulary)}” impossible. Undo or correct that line first.`;
+  }
+  if (refusal.code === 'seat-taken') return `${vocabulary.nameOf(refusal.playerId)} is at ${formatSeat(refusal.seat)}.`;
+  if ('playerId' in refusal) return `${vocabulary.nameOf(refusal.playerId)} ${PLAYER_REFUSALS[refusal.code]}`;
+  return PLAIN_REFUSALS[refusal.code];
+}
+
+const PLAYER_REFUSALS = {
+  'already-checked-in': 'is already checked in.',
+  'not-checked-in': 'is not checked in.',
+  'already-out': 'is already out.',
+  'still-in': 'is still in.',
+  'rebuy-limit': 'has no rebuys or re-entries left.',
+  'add-on-limit': 'has no add-ons left.',
+  'named-twice': 'is named twice.',
+};
+
+const PLAIN_REFUSALS = {
+  finished: 'The tournament has finished. Undo its last knockout to reopen it.',
+  cancelled: 'The tournament is cancelled.',
+  'entries-closed': 'Entries are closed.',
+  'field-full': `A tournament holds at most ${formatChips(LIMITS.playersPerTournament.max)} players.`,
+  'log-full': `A tournament holds at most ${formatChips(LIMITS.actionsPerTournament.max)} actions.`,
+  'no-rebuys': 'This tournament has no rebuys. Edit it to allow them.',
+  'no-add-ons': 'This tournament has no add-ons. Edit it to allow them.',
+  'nobody-left': 'Someone must remain in the tournament.',
+  'not-started': 'The clock has not been started.',
+  'no-such-level': 'The structure has no such level.',
+  'currency-in-use': 'The currency cannot change once money has been taken.',
+  'no-such-action': 'That line is not in this tournament’s log.',
+  'already-undone': 'That line has already been undone.',
+  'cannot-undo': 'The opening settings cannot be undone. Edit the tournament instead.',
+  'cannot-amend': 'That line cannot be corrected. Undo it instead.',
+};

@@ -1,0 +1,108 @@
+import { type ClockAnchor, msUntilLevel, readClock, readyClock } from '../clock/clock';
+import { indexOfLevel } from '../clock/structure';
+import type { Money } from '../money/currency';
+import type { Payment, PlayerId, Seat } from './actions';
+import type { FloorSettings } from './settings';
+
+export const TOURNAMENT_STATUSES = ['scheduled', 'running', 'paused', 'finished', 'cancelled'] as const;
+export type TournamentStatus = (typeof TOURNAMENT_STATUSES)[number];
+
+export interface Exit {
+  /** Higher is later, and equal is a tie. Places are derived from it. */
+  order: number;
+  /** Position among those named in the knockout, which decides odd units. */
+  namedAs: number;
+  lastSeat: Seat | null;
+  isReleased: boolean;
+}
+
+export interface FloorPlayer {
+  readonly id: PlayerId;
+  readonly seat: Seat | null;
+  /** Null while they are in. */
+  readonly exit: Exit | null;
+  readonly rebuys: number;
+  readonly addOns: number;
+  readonly spent: Money;
+  readonly knockouts: number;
+  readonly bountyOnHead: Money;
+  readonly bountiesWon: Money;
+}
+
+/** The room as the log leaves it. Only the fold writes to one, and only to its own copy. */
+export interface Floor {
+  settings: FloorSettings;
+  clock: ClockAnchor;
+  players: Map<PlayerId, FloorPlayer>;
+  playersLeft: number;
+  /** Check-ins and re-entries. */
+  entryCount: number;
+  /** The sum of all payments. */
+  taken: Payment;
+  /** From knockouts that named nobody. */
+  unclaimedBounties: Money;
+  lastExitOrder: number;
+  /** Once seats have been drawn, whoever enters draws one too. */
+  areSeatsDrawn: boolean;
+  entriesClosedAtMs: number | null;
+  ending: { status: 'finished' | 'cancelled'; atMs: number } | null;
+}
+
+export function emptyFloor(settings: FloorSettings): Floor {
+  return {
+    settings,
+    clock: readyClock(settings.blindStructure),
+    players: new Map(),
+    playersLeft: 0,
+    entryCount: 0,
+    taken: { amount: 0, pool: 0, fee: 0, bounty: 0, chips: 0 },
+    unclaimedBounties: 0,
+    lastExitOrder: 0,
+    areSeatsDrawn: false,
+    entriesClosedAtMs: null,
+    ending: null,
+  };
+}
+
+/** Enough of a copy for the fold, which replaces nested values and never edits them. */
+export const copyFloor = (floor: Floor): Floor => ({ ...floor, players: new Map(floor.players) });
+
+export function updatePlayer(floor: Floor, player: FloorPlayer, changes: Partial<FloorPlayer>): void {
+  floor.players.set(player.id, { ...player, ...changes });
+}
+
+export function playersStillIn(floor: Floor): FloorPlayer[] {
+  return [...floor.players.values()].filter((player) => !player.exit);
+}
+
+export function statusOf(floor: Floor): TournamentStatus {
+  return floor.ending?.status ?? (floor.clock.state === 'ready' ? 'scheduled' : floor.clock.state);
+}
+
+/** When entries close or closed, as things stand: 0 for "already", and null while no time is in sight. */
+export function entriesCloseAtMs(floor: Floor): number | null {
+  const { clock, settings } = floor;
+  const { blindStructure, closingLevel } = settings;
+  if (floor.ending || floor.entriesClosedAtMs !== null) return 0;
+  const firstClosedIndex = closingLevel === null ? null : indexOfLevel(blindStructure, closingLevel + 1);
+  if (firstClosedIndex === null) return null;
+  if (clock.index >= firstClosedIndex) return 0;
+  // Read at time zero, the time left is also the instant.
+  return clock.state === 'running'
+    ? msUntilLevel(readClock(clock, blindStructure, 0), blindStructure, firstClosedIndex)
+    : null;
+}
+
+export function areEntriesOpen(floor: Floor, atMs: number): boolean {
+  return atMs < (entriesCloseAtMs(floor) ?? Number.POSITIVE_INFINITY);
+}
+
+export function hasRebuysLeft(floor: Floor, player: FloorPlayer): boolean {
+  const { rebuy } = floor.settings;
+  return rebuy !== null && player.rebuys < (rebuy.limit ?? Number.POSITIVE_INFINITY);
+}
+
+/** Whether a player counts towards capacity: they are in, or out and may still come back. */
+export function holdsSlot(floor: Floor, player: FloorPlayer): boolean {
+  return !player.exit || (!player.exit.isReleased && hasRebuysLeft(floor, player));
+}

@@ -1,0 +1,53 @@
+import { countFromOne, pickOne, type Random } from '../lists';
+import type { PlayerId, Seat } from './actions';
+import { type Floor, type FloorPlayer, updatePlayer } from './floor';
+import type { Refusal } from './refusal';
+
+export function occupantOf(floor: Floor, { tableNo, seatNo }: Seat): FloorPlayer | undefined {
+  for (const player of floor.players.values()) {
+    if (player.seat?.tableNo === tableNo && player.seat.seatNo === seatNo) return player;
+  }
+  return undefined;
+}
+
+/**
+ * A new action may not name a taken seat, so an occupant here is one whom a correction brought
+ * back. The later seating is what the room looks like, and they return unseated.
+ */
+export function takeSeat(floor: Floor, playerId: PlayerId, { tableNo, seatNo }: Seat): Refusal | null {
+  const player = floor.players.get(playerId);
+  if (!player) return { code: 'not-checked-in', playerId };
+  if (player.exit) return { code: 'already-out', playerId };
+  const occupant = occupantOf(floor, { tableNo, seatNo });
+  if (occupant) updatePlayer(floor, occupant, { seat: null });
+  updatePlayer(floor, player, { seat: { tableNo, seatNo } });
+  return null;
+}
+
+/** The taken seat numbers of each table in use. */
+function seatsByTable(floor: Floor): Map<number, number[]> {
+  const tables = new Map<number, number[]>();
+  for (const { seat } of floor.players.values()) {
+    if (seat) tables.set(seat.tableNo, [...(tables.get(seat.tableNo) ?? []), seat.seatNo]);
+  }
+  return tables;
+}
+
+/** A random free seat at one of the shortest tables, or at a new table when all are full. */
+export function drawLateSeat(floor: Floor, random: Random): Seat | undefined {
+  const { seatsPerTable } = floor.settings;
+  const tables = seatsByTable(floor);
+  const shortest = Math.min(...[...tables.values()].map((taken) => taken.length));
+  const tableNos =
+    shortest < seatsPerTable
+      ? [...tables].filter(([, taken]) => taken.length === shortest).map(([tableNo]) => tableNo)
+      : countFromOne(tables.size + 1)
+          .filter((tableNo) => !tables.has(tableNo))
+          .slice(0, 1);
+  const freeSeats = tableNos.flatMap((tableNo) =>
+    countFromOne(seatsPerTable)
+      .filter((seatNo) => !tables.get(tableNo)?.includes(seatNo))
+      .map((seatNo) => ({ tableNo, seatNo })),
+  );
+  return pickOne(freeSeats, random);
+}

@@ -1,0 +1,26 @@
+/** Inclusive bounds, shared by the server's schemas and the app's forms. */
+export const LIMITS = {
+  email: { min: 3, max: 254 },
+  password: { min: 8, max: 200 },
+  displayName: { min: 2, max: 30 },
+  guestName: { min: 1, max: 30 },
+  clubName: { min: 2, max: 60 },
+  tournamentName: { min: 2, max: 60 },
+  capacity: { min: 2, max: 500 },
+  levelMinutes: { min: 1, max: 120 },
+  levels: { min: 1, max: 150 },
+  chips: { min: 0, max: 2_000_000_000 },
+  /** Minor units. High enough for a buy-in in dong or rupiah, low enough that sums stay exact. */
+  money: { min: 0, max: 100_000_000_000 },
+  paidPlaces: { min: 1, max: 500 },
+  purchasesPerPlayer: { min: 1, max: 99 },
+  seatsPerTable: { min: 2, max: 10 },
+  tableNo: { min: 1, max: 250 },
+  seatNo: { min: 1, max: 12 },
+  /** Above capacity's limit, because staff may check in past capacity. */
+  playersPerTournament: { min: 0, max: 1_000 },
+  actionsPerTournament: { min: 0, max: 20_000 },
+  actionsPerSync: { min: 0, max: 1_000 },
+} as const;
+
+export const PASS_CODE_LENGTH = 16;
