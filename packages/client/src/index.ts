@@ -1,0 +1,5 @@
+export * from './api';
+export * from './api-error';
+export * from './live';
+export * from './server-clock';
+export * from './tournament-update';

@@ -1,0 +1,9 @@
+import type { Tournament, TournamentUpdate } from '@poker/contract';
+
+/** The tournament after an update, or null if one was missed and it must be fetched again. */
+export function applyUpdate(held: Tournament, update: TournamentUpdate): Tournament | null {
+  if (update.figures.version <= held.version) return held;
+  if (update.fromVersion > held.version) return null;
+  const entries = new Map([...held.entries, ...update.entries].map((entry) => [entry.playerId, entry]));
+  return { ...held, ...update.details, ...update.figures, entries: [...entries.values()] };
+}

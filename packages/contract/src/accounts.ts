@@ -1,0 +1,35 @@
+import { LIMITS } from '@poker/rules';
+import { z } from 'zod';
+import type { Endpoints } from './endpoint';
+import { id, line } from './fields';
+
+export const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(LIMITS.email.max)
+  .regex(z.regexes.html5Email, 'Enter an email address, such as name@example.com.');
+export const newPassword = z.string().min(LIMITS.password.min).max(LIMITS.password.max);
+export const displayName = line(LIMITS.displayName);
+export const session = z.object({ token: z.string() });
+
+const me = z.object({ id, email: z.string().nullable(), displayName: z.string(), passCode: z.string() });
+export type Me = z.infer<typeof me>;
+
+export const accountEndpoints = {
+  'POST /auth/sign-up': {
+    summary: 'Create an account',
+    access: 'public',
+    body: z.object({ email, password: newPassword, displayName }),
+    reply: session,
+  },
+  'POST /auth/sign-in': {
+    summary: 'Sign in with email and password',
+    access: 'public',
+    body: z.object({ email, password: z.string().min(1).max(LIMITS.password.max) }),
+    reply: session,
+  },
+  'POST /auth/sign-out': { summary: 'End this session', access: 'signedIn' },
+  'GET /me': { summary: 'Your account', access: 'signedIn', reply: me },
+  'PATCH /me': { summary: 'Change your display name', access: 'signedIn', body: z.object({ displayName }), reply: me },
+} satisfies Endpoints;

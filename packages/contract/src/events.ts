@@ -1,0 +1,35 @@
+import type { LoggedAction, TournamentStatus } from '@poker/rules';
+import type { Notification } from './notifications';
+import type { ReadRoute } from './routes';
+import type { Entry, TournamentDetails, TournamentFigures } from './tournaments';
+
+/** `tournament` and `staff` take a tournament's id. Each connection is put in its own `user` group. */
+export type Group = `${'user' | 'club' | 'tournament' | 'staff'}:${string}`;
+
+/** Brings a copy that is at `fromVersion` or later up to `figures.version`. */
+export interface TournamentUpdate {
+  type: 'tournament';
+  tournamentId: string;
+  fromVersion: number;
+  figures: TournamentFigures;
+  details?: TournamentDetails;
+  entries: Entry[];
+}
+
+export interface ClockEvent {
+  type: 'clock';
+  tournamentId: string;
+  level: number;
+  levelEndsAt: string | null;
+  pausedRemainingSec: number | null;
+  serverNow: string;
+  status: TournamentStatus;
+}
+
+export type LiveEvent =
+  | TournamentUpdate
+  | ClockEvent
+  | { type: 'actions'; tournamentId: string; log: LoggedAction[] }
+  | { type: 'notification'; notification: Notification }
+  /** What these routes last replied is out of date. */
+  | { type: 'stale'; routes: ReadRoute[] };

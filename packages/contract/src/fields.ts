@@ -1,0 +1,61 @@
+import { isCurrency, LIMITS } from '@poker/rules';
+import { z } from 'zod';
+
+interface Bounds {
+  readonly min: number;
+  readonly max: number;
+}
+
+// A NUL or half a surrogate pair cannot be stored, and nobody types one.
+const UNSTORABLE = /[\0\p{Surrogate}]/u;
+
+export const paragraphs = ({ min, max }: Bounds): z.ZodString =>
+  z
+    .string()
+    .trim()
+    .min(min)
+    .max(max)
+    .refine((value) => !UNSTORABLE.test(value), 'has a character that cannot be saved');
+
+export const line = (bounds: Bounds): z.ZodString =>
+  paragraphs(bounds).refine((value) => !/\p{Cc}/u.test(value), 'must be one line of text');
+
+export const whole = ({ min, max }: Bounds): z.ZodInt => z.int().min(min).max(max);
+
+export const listOf = <Item extends z.ZodType>(item: Item, { min, max }: Bounds): z.ZodArray<Item> =>
+  z.array(item).min(min).max(max);
+
+export const id = z.guid().toLowerCase();
+export const money = whole(LIMITS.money).describe('Minor units of the currency');
+export const chips = whole(LIMITS.chips);
+
+export const instant = z.iso
+  .datetime({ offset: true })
+  .refine((value) => value >= '1970' && value < '2200', 'must be between 1970 and 2199');
+
+export const currency = z.string().trim().toUpperCase().refine(isCurrency, 'must be a currency code, such as EUR');
+
+export const timeZone = z.string().max(64).refine(isTimeZone, 'must be a time zone, such as Europe/Paris');
+
+function isTimeZone(name: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
+  } catch {
+    return false;
+  }
+}
+
+/** As typed from a pass, which shows it in groups of four. */
+export const passCode = line({ min: 1, max: 64 }).overwrite((code) => code.replace(/[\s-]/g, '').toUpperCase());
+
+export const created = z.object({ id });
+
+export const itemsOf = <Item extends z.ZodType>(item: Item): z.ZodObject<{ items: z.ZodArray<Item> }> =>
+  z.object({ items: z.array(item) });
+
+export const refusal = z.object({
+  code: z.string(),
+  message: z.string().describe('Fit to show a player'),
+  field: z.string().optional().describe('The request field at fault, as a dotted path'),
+});
+export type RefusalBody = z.infer<typeof refusal>;

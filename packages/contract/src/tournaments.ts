@@ -1,0 +1,146 @@
+import { ENTRY_STATES, type FloorSummary, LIMITS, TOURNAMENT_STATUSES } from '@poker/rules';
+import { z } from 'zod';
+import { role } from './clubs';
+import type { Endpoints } from './endpoint';
+import { created, id, instant, itemsOf, line, whole } from './fields';
+import { floorSettings } from './settings';
+
+const tournamentFields = floorSettings.extend({
+  name: line(LIMITS.tournamentName),
+  startsAt: instant,
+  capacity: whole(LIMITS.capacity),
+  leagueId: id.nullable(),
+});
+
+const tournamentChanges = tournamentFields.partial();
+export type TournamentChanges = z.infer<typeof tournamentChanges>;
+
+const newTournament = tournamentChanges.extend(
+  tournamentFields.pick({
+    name: true,
+    startsAt: true,
+    buyIn: true,
+    currency: true,
+    capacity: true,
+    blindStructure: true,
+    payoutPercents: true,
+  }).shape,
+);
+export type NewTournament = z.infer<typeof newTournament>;
+
+export const entry = z.object({
+  playerId: id,
+  name: z.string(),
+  isGuest: z.boolean(),
+  state: z.enum(ENTRY_STATES),
+  waitlistPos: z.int().nullable(),
+  tableNo: z.int().nullable(),
+  seatNo: z.int().nullable(),
+  place: z.int().nullable(),
+  tieSize: z.int(),
+  winnings: z.int(),
+  bounties: z.int(),
+  knockouts: z.int(),
+});
+export type Entry = z.infer<typeof entry>;
+
+export const clockAnchor = z.union([
+  z.object({ state: z.enum(['ready', 'paused']), index: z.int(), remainingMs: z.number() }),
+  z.object({ state: z.literal('running'), index: z.int(), endsAtMs: z.number() }),
+]);
+
+export const floorSummary = z.object({
+  status: z.enum(TOURNAMENT_STATUSES),
+  clock: clockAnchor,
+  entriesCloseAtMs: z.number().nullable(),
+  isAwaitingFinish: z.boolean(),
+  playersLeft: z.int(),
+  playerCount: z.int(),
+  entryCount: z.int(),
+  chipsInPlay: z.int(),
+  prizePool: z.int(),
+  payouts: z.array(z.int()),
+}) satisfies z.ZodType<FloorSummary>;
+
+const headcount = z.object({
+  fieldSize: z.int().describe('Registered, or has played'),
+  slotsTaken: z.int().describe('What counts against capacity'),
+});
+
+/** What changes only when staff edit the tournament. */
+const details = tournamentFields.extend({ id, clubId: id, clubName: z.string(), timeZone: z.string() });
+export type TournamentDetails = z.infer<typeof details>;
+
+/** What changes as the night goes on. */
+const figures = floorSummary.extend({ ...headcount.shape, version: z.int() });
+export type TournamentFigures = z.infer<typeof figures>;
+
+const tournament = details.extend({
+  ...figures.shape,
+  serverNow: instant,
+  currentLevel: z.int(),
+  levelEndsAt: z.string().nullable(),
+  pausedRemainingSec: z.int().nullable(),
+  entries: z.array(entry),
+  me: z.object({ playerId: id, role }),
+});
+export type Tournament = z.infer<typeof tournament>;
+
+export const tournamentCard = tournament
+  .pick({
+    id: true,
+    clubId: true,
+    clubName: true,
+    timeZone: true,
+    leagueId: true,
+    name: true,
+    startsAt: true,
+    status: true,
+    buyIn: true,
+    currency: true,
+    capacity: true,
+    fieldSize: true,
+    slotsTaken: true,
+    entriesCloseAtMs: true,
+  })
+  .extend({ myRole: role, myEntry: entry.pick({ state: true, waitlistPos: true, place: true }).nullable() });
+export type TournamentCard = z.infer<typeof tournamentCard>;
+
+export const tournamentEndpoints = {
+  'GET /me/tournaments': {
+    summary: 'What is live or coming up in your clubs, soonest first',
+    access: 'signedIn',
+    reply: itemsOf(tournamentCard),
+  },
+  'GET /clubs/:clubId/tournaments': {
+    summary: 'A club’s tournaments that are live or still to play, soonest first',
+    access: 'member',
+    reply: itemsOf(tournamentCard),
+  },
+  'GET /clubs/:clubId/past-tournaments': {
+    summary: 'A page of finished and cancelled tournaments, latest first',
+    access: 'member',
+    query: z.object({ cursor: id.optional() }),
+    reply: itemsOf(tournamentCard).extend({ nextCursor: id.nullable() }),
+  },
+  'POST /clubs/:clubId/tournaments': {
+    summary: 'Create a tournament',
+    access: 'staff',
+    body: newTournament,
+    reply: created,
+  },
+  'GET /tournaments/:tournamentId': { summary: 'A tournament as it stands', access: 'member', reply: tournament },
+  'PATCH /tournaments/:tournamentId': { summary: 'Edit a tournament', access: 'staff', body: tournamentChanges },
+
+  'PUT /tournaments/:tournamentId/registration': {
+    summary: 'Register, or join the waitlist if it is full',
+    access: 'member',
+    reply: entry,
+  },
+  'DELETE /tournaments/:tournamentId/registration': { summary: 'Unregister', access: 'member', reply: entry },
+  'DELETE /tournaments/:tournamentId/entries/:playerId': {
+    summary: 'Take a player off the list',
+    access: 'staff',
+    reply: entry,
+  },
+} satisfies Endpoints;
