@@ -1,0 +1,17 @@
+export interface Config {
+  port: number;
+  host: string;
+  /** Holds the embedded database, when `databaseUrl` is not set. */
+  dataDir: string;
+  databaseUrl?: string;
+  /** The address that people reach the server at, where it differs from the one it listens on. */
+  publicUrl?: string;
+  /** The built web app. Without it only the API and hub are served. */
+  webDir?: string;
+  logLevel: string;
+  /** Features read their own settings from here. */
+  env: Readonly<Record<string, string | undefined>>;
+}
+
+/** A fault in how the server was started, with a message for whoever started it. */
+export class StartupError extends Error {}

@@ -1,0 +1,32 @@
+import { ROLES } from '@poker/rules';
+import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { createdAt, primaryId } from '../columns';
+import { users } from './accounts';
+
+export const clubs = pgTable('clubs', {
+  id: primaryId(),
+  name: text().notNull(),
+  timeZone: text().notNull(),
+  currency: text().notNull(),
+  inviteCode: text().unique('clubs_invite_code_unique'),
+  createdAt: createdAt(),
+});
+
+/** A club's record of a person. It outlives their membership and their account, because results point at it. */
+export const players = pgTable(
+  'players',
+  {
+    id: primaryId(),
+    clubId: uuid()
+      .notNull()
+      .references(() => clubs.id, { onDelete: 'cascade' }),
+    /** Null for a guest. */
+    userId: uuid().references(() => users.id),
+    name: text().notNull(),
+    role: text({ enum: ROLES }).notNull().default('player'),
+    status: text({ enum: ['invited', 'active', 'left', 'removed'] }).notNull(),
+    /** When the status last changed, which for a member is when they joined. */
+    since: createdAt(),
+  },
+  (table) => [uniqueIndex('one_player_per_user_and_club').on(table.userId, table.clubId), index().on(table.clubId)],
+);

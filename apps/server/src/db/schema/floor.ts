@@ -1,0 +1,26 @@
+import type { Action } from '@poker/rules';
+import { bigint, integer, jsonb, pgTable, primaryKey, smallint, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { tournaments } from './tournaments';
+
+/** The floor log. Rows are only ever added. */
+export const actions = pgTable(
+  'actions',
+  {
+    tournamentId: uuid()
+      .notNull()
+      .references(() => tournaments.id, { onDelete: 'cascade' }),
+    seq: integer().notNull(),
+    id: uuid().notNull(),
+    format: smallint().notNull(),
+    atMs: bigint({ mode: 'number' }).notNull(),
+    actorId: uuid(),
+    action: jsonb().$type<Action>().notNull(),
+    /** Tells a retry from another action under the same id. */
+    requestHash: text().notNull(),
+    version: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.tournamentId, table.seq] }),
+    unique('one_action_per_id').on(table.tournamentId, table.id),
+  ],
+);

@@ -1,0 +1,25 @@
+import { index, integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { money } from '../columns';
+import { players } from './clubs';
+import { tournaments } from './tournaments';
+
+/** All that standings and statistics read. A tournament has rows here only while it is finished. */
+export const results = pgTable(
+  'results',
+  {
+    tournamentId: uuid()
+      .notNull()
+      .references(() => tournaments.id, { onDelete: 'cascade' }),
+    playerId: uuid()
+      .notNull()
+      .references(() => players.id, { onDelete: 'cascade' }),
+    place: integer().notNull(),
+    tieSize: integer().notNull(),
+    fieldSize: integer().notNull(),
+    spent: money(),
+    winnings: money(),
+    bounties: money(),
+    knockouts: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.tournamentId, table.playerId] }), index().on(table.playerId)],
+);

@@ -1,0 +1,76 @@
+import { FLOOR_STATES, type FloorSettings, type FloorSummary, REGISTRATIONS, TOURNAMENT_STATUSES } from '@poker/rules';
+import { sql } from 'drizzle-orm';
+import { boolean, check, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { createdAt, instant, money, primaryId } from '../columns';
+import { clubs, players } from './clubs';
+import { leagues } from './leagues';
+
+export const tournaments = pgTable(
+  'tournaments',
+  {
+    id: primaryId(),
+    clubId: uuid()
+      .notNull()
+      .references(() => clubs.id, { onDelete: 'cascade' }),
+    leagueId: uuid().references(() => leagues.id, { onDelete: 'set null' }),
+    name: text().notNull(),
+    startsAt: instant().notNull(),
+    capacity: integer().notNull(),
+    createdAt: createdAt(),
+
+    // Derived from the floor log, for lists and the registration functions to read.
+    settings: jsonb().$type<FloorSettings>().notNull(),
+    summary: jsonb().$type<FloorSummary>().notNull(),
+    status: text({ enum: TOURNAMENT_STATUSES }).notNull(),
+    entriesCloseAt: instant(),
+    lastActionId: uuid(),
+
+    // Kept by settle_waitlist and register_player.
+    fieldSize: integer().notNull().default(0),
+    slotsTaken: integer().notNull().default(0),
+
+    /** Raised by every write. What a write changes is stamped with it, so that updates carry only that. */
+    version: integer().notNull().default(1),
+    detailsVersion: integer().notNull().default(1),
+    clockVersion: integer().notNull().default(1),
+  },
+  (table) => [
+    index().on(table.clubId, table.startsAt, table.id),
+    index('tournaments_to_play').on(table.clubId, table.startsAt).where(sql`status not in ('finished', 'cancelled')`),
+    index().on(table.leagueId),
+  ],
+);
+
+export const entries = pgTable(
+  'entries',
+  {
+    tournamentId: uuid()
+      .notNull()
+      .references(() => tournaments.id, { onDelete: 'cascade' }),
+    playerId: uuid()
+      .notNull()
+      .references(() => players.id, { onDelete: 'cascade' }),
+    version: integer().notNull(),
+    createdAt: createdAt(),
+
+    // Written only by the registration functions.
+    registration: text({ enum: REGISTRATIONS }).notNull().default('unregistered'),
+    waitlistPos: integer(),
+
+    // Derived from the floor log.
+    floorState: text({ enum: FLOOR_STATES }),
+    holdsSlot: boolean().notNull().default(false),
+    tableNo: integer(),
+    seatNo: integer(),
+    place: integer(),
+    tieSize: integer().notNull().default(1),
+    winnings: money(),
+    bounties: money(),
+    knockouts: integer().notNull().default(0),
+  },
+  (table) => [
+    primaryKey({ columns: [table.tournamentId, table.playerId] }),
+    index().on(table.playerId),
+    check('waiters_have_a_position', sql`(registration = 'waitlisted') = (waitlist_pos is not null)`),
+  ],
+);

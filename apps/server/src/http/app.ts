@@ -1,0 +1,53 @@
+import fastifyCors from '@fastify/cors';
+import fastifySwagger from '@fastify/swagger';
+import Fastify, { type FastifyInstance, type FastifySerializerCompiler } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import type { Config } from '../config';
+import { replyToError } from './errors';
+import { validatorCompiler } from './validation';
+
+/** A reply holds only what its schema names, so that no column leaks by accident. */
+const serializerCompiler: FastifySerializerCompiler<z.ZodType> =
+  ({ schema }) =>
+  (reply: unknown) =>
+    JSON.stringify(schema.parse(reply));
+
+export async function createApp(config: Config): Promise<FastifyInstance> {
+  const app = Fastify({ logger: { level: config.logLevel }, disableRequestLogging: true, forceCloseConnections: true });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyToError);
+  allowEmptyJsonBodies(app);
+
+  // Devices set their clocks by this header, and know by it that the answer is ours.
+  app.addHook('onSend', (request, reply, payload, done) => {
+    if (request.url.startsWith('/api/')) reply.headers({ 'x-server-time': Date.now(), 'cache-control': 'no-store' });
+    done(null, payload);
+  });
+
+  // Any origin may call, because a session is a bearer token and never a cookie.
+  await app.register(fastifyCors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['x-server-time'],
+    maxAge: 86_400,
+  });
+  await app.register(fastifySwagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Poker Tournament Companion', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get('/api/openapi.json', { schema: { hide: true } }, async () => app.swagger());
+  return app;
+}
+
+/** Many clients label every request as JSON, even one without a body. */
+function allowEmptyJsonBodies(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+}

@@ -1,0 +1,78 @@
+import { ACCESS_LEVELS, type Access, type Endpoint, endpoints, id, line, type Route, refusal } from '@poker/contract';
+import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import { z } from 'zod';
+import { isScopeNoun, type Member, requireRole, type Scope } from '../auth/membership';
+import { bearerToken, type Session } from '../auth/sessions';
+import { signedOut } from '../refused';
+import type { Services } from '../services';
+import type { Handlers } from './handlers';
+
+interface Caller {
+  session?: Session;
+  member?: Member;
+}
+
+type Params = Record<string, string>;
+type AnyHandler = (call: object) => Promise<unknown>;
+
+/** Serves every endpoint of the contract. One without a handler or an access level fails here, at start-up. */
+export function addRoutes(app: FastifyInstance, services: Services, handlers: Handlers): void {
+  const callers = new WeakMap<FastifyRequest, Caller>();
+  for (const [route, endpoint] of Object.entries(endpoints) as [Route, Endpoint][]) {
+    const [method = '', path = ''] = route.split(' ');
+    const handle = handlers[route] as AnyHandler | undefined;
+    if (!handle) throw new Error(`${route} has no handler`);
+    const identify = accessCheck(services, path, endpoint.access);
+
+    app.route<{ Params: Params }>({
+      method,
+      url: `/api${path}`,
+      schema: schemaOf(path, endpoint),
+      // Before the body is read, so that outsiders learn nothing from validation and cost little.
+      onRequest: async (request) => void callers.set(request, await identify(request)),
+      async handler(request, reply) {
+        const { params, body, query, ip } = request;
+        const result = await handle({ ...params, body, query, ip, ...callers.get(request) });
+        return endpoint.reply ? result : reply.code(204).send();
+      },
+    });
+  }
+}
+
+function accessCheck(
+  { db, sessions }: Services,
+  path: string,
+  access: Access,
+): (request: FastifyRequest) => Promise<Caller> {
+  if (!ACCESS_LEVELS.includes(access)) throw new Error(`${path} declares no access level`);
+  if (access === 'public') return async () => ({});
+  const noun = access === 'signedIn' ? null : scopeNounOf(path);
+
+  return async (request) => {
+    const session = await sessions.find(bearerToken(request.headers.authorization));
+    if (!session) throw signedOut();
+    if (access === 'signedIn' || !noun) return { session };
+    const scope = { noun, id: (request.params as Params)[`${noun}Id`] ?? '' };
+    return { session, member: await requireRole(db, session.userId, scope, access === 'member' ? 'player' : access) };
+  };
+}
+
+function scopeNounOf(path: string): Scope['noun'] {
+  const noun = path.match(/^\/(\w+)s\/:\1Id/)?.[1] ?? '';
+  if (!isScopeNoun(noun)) throw new Error(`${path} needs a role, but names nothing that belongs to a club`);
+  return noun;
+}
+
+function schemaOf(path: string, { summary, access, query, body, reply }: Endpoint): FastifySchema {
+  const names = path.match(/(?<=:)\w+/g) ?? [];
+  const params = names.map((name) => [name, name.endsWith('Id') ? id : line({ min: 1, max: 100 })]);
+  return {
+    summary,
+    description: `Access: ${access}`,
+    security: access === 'public' ? [] : [{ bearer: [] }],
+    ...(names.length > 0 && { params: z.object(Object.fromEntries(params)) }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    response: { ...(reply ? { 200: reply } : { 204: z.undefined() }), '4xx': refusal },
+  };
+}

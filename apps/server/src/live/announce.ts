@@ -1,0 +1,20 @@
+import type { Group, LiveEvent, ReadRoute } from '@poker/contract';
+import { type Db, notify } from '../db/database';
+
+export const LIVE_CHANNEL = 'live';
+
+export type Announcement = { group: Group; event: LiveEvent } | { recheck: Group };
+
+/** Sends a small event, ids rather than content, to a group on every process when the transaction commits. */
+export function announce(db: Db, group: Group, event: LiveEvent): Promise<void> {
+  return notify(db, LIVE_CHANNEL, { group, event } satisfies Announcement);
+}
+
+export function announceStale(db: Db, group: Group, ...routes: ReadRoute[]): Promise<void> {
+  return announce(db, group, { type: 'stale', routes });
+}
+
+/** Has every process check again the session and the groups of each connection in `group`. */
+export function recheckAccess(db: Db, group: Group): Promise<void> {
+  return notify(db, LIVE_CHANNEL, { recheck: group } satisfies Announcement);
+}

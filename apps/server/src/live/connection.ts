@@ -1,0 +1,46 @@
+import type { Duplex } from 'node:stream';
+import type { Group } from '@poker/contract';
+import type { WebSocket } from 'ws';
+import type { Session } from '../auth/sessions';
+import { closeMessage, frame } from './protocol';
+
+const MOST_UNREAD_BYTES = 1024 * 1024;
+
+export class Connection {
+  readonly groups = new Set<Group>();
+  hasShakenHands = false;
+  lastHeardAtMs = Date.now();
+  /** Joins, leaves and access checks take effect in order, although each waits for the database. */
+  turn: Promise<void> = Promise.resolve();
+
+  constructor(
+    private readonly webSocket: WebSocket,
+    private readonly socket: Duplex,
+    /** Null for a public display. */
+    readonly session: Session | null,
+  ) {}
+
+  get isOpen(): boolean {
+    return this.webSocket.readyState === this.webSocket.OPEN;
+  }
+
+  write(framed: Buffer): void {
+    if (!this.isOpen) return;
+    // A phone that has stopped reading would otherwise fill the server's memory. It refetches on return.
+    if (this.socket.writableLength > MOST_UNREAD_BYTES) this.drop();
+    else this.socket.write(framed);
+  }
+
+  send(message: string): void {
+    this.write(frame(message));
+  }
+
+  close(reason: string, allowReconnect: boolean): void {
+    if (this.hasShakenHands) this.send(closeMessage(reason, allowReconnect));
+    this.webSocket.close();
+  }
+
+  drop(): void {
+    this.webSocket.terminate();
+  }
+}

@@ -1,0 +1,140 @@
+import type { Group } from '@poker/contract';
+import { notFound, Refused, signedOut } from '../refused';
+import type { Services } from '../services';
+import type { GroupGuards } from './access';
+import { type Announcement, LIVE_CHANNEL } from './announce';
+import type { Connection } from './connection';
+import { clientMessage, completion, decode, frame, handshake, handshakeReply, type Invocation, PING } from './protocol';
+
+const PING_EVERY_MS = 15_000;
+// A hidden browser tab runs its timers, and so sends its pings, only once a minute.
+const LONGEST_SILENCE_MS = 100_000;
+
+/** Speaks SignalR with each connection: the handshake, pings, and the `Join` and `Leave` methods. */
+export class Hub {
+  private readonly connections = new Set<Connection>();
+  private readonly pinger = setInterval(() => this.pingAll(), PING_EVERY_MS).unref();
+
+  constructor(
+    private readonly services: Services,
+    private readonly guards: GroupGuards,
+  ) {}
+
+  async start(): Promise<void> {
+    const { database, groups } = this.services;
+    await database.listen(LIVE_CHANNEL, (payload) => {
+      const announcement = JSON.parse(payload) as Announcement;
+      if ('event' in announcement) return groups.publish(announcement.group, announcement.event);
+      for (const connection of groups.connectionsIn(announcement.recheck)) this.recheck(connection);
+    });
+    // Updates and revocations may have been missed. Reconnecting checks access and refetches.
+    database.onListeningResumed(() => {
+      for (const connection of this.connections) connection.close('Reconnect to catch up.', true);
+    });
+  }
+
+  stop(): void {
+    clearInterval(this.pinger);
+    for (const connection of this.connections) connection.drop();
+  }
+
+  opened(connection: Connection): void {
+    this.connections.add(connection);
+  }
+
+  closed(connection: Connection): void {
+    this.connections.delete(connection);
+    for (const group of connection.groups) this.services.groups.remove(group, connection);
+  }
+
+  received(connection: Connection, text: string): void {
+    connection.lastHeardAtMs = Date.now();
+    try {
+      for (const json of decode(text)) {
+        if (connection.hasShakenHands) this.handle(connection, json);
+        else this.shakeHands(connection, json);
+      }
+    } catch {
+      connection.close('The message could not be read.', false);
+    }
+  }
+
+  private shakeHands(connection: Connection, json: unknown): void {
+    if (!handshake.safeParse(json).success) {
+      connection.send(handshakeReply('Only the JSON protocol is supported.'));
+      throw new SyntaxError('Unsupported handshake');
+    }
+    connection.send(handshakeReply());
+    connection.hasShakenHands = true;
+    if (connection.session) this.services.groups.add(`user:${connection.session.userId}`, connection);
+  }
+
+  private handle(connection: Connection, json: unknown): void {
+    const message = clientMessage.parse(json);
+    if (message.type === 7) connection.drop();
+    if (message.type !== 1) return;
+    this.inTurn(connection, async () => {
+      const error = await refusalOf(this.invoke(connection, message));
+      if (message.invocationId !== undefined) connection.send(completion(message.invocationId, error));
+    });
+  }
+
+  private async invoke(connection: Connection, { target, arguments: [name] }: Invocation): Promise<void> {
+    if (typeof name !== 'string') throw notFound('group');
+    const group = name as Group;
+    if (target === 'Leave') {
+      // The user's own group is how a sign-out finds this connection.
+      if (!group.startsWith('user:')) this.services.groups.remove(group, connection);
+    } else if (target === 'Join') {
+      await this.guard(connection, group);
+      if (connection.isOpen) this.services.groups.add(group, connection);
+    } else throw notFound('method');
+  }
+
+  private async guard({ session }: Connection, group: Group): Promise<void> {
+    if (session && !(await this.services.sessions.isLive(session.id))) throw signedOut();
+    if (session && group === `user:${session.userId}`) return;
+    const [, kind = '', id = ''] = group.match(/^(\w+):([\w-]+)$/) ?? [];
+    const guard = Object.hasOwn(this.guards, kind) ? this.guards[kind] : undefined;
+    if (!guard) throw notFound('group');
+    await guard(session, id);
+  }
+
+  private recheck(connection: Connection): void {
+    this.inTurn(connection, async () => {
+      for (const group of connection.groups) {
+        const refusal = await refusalOf(this.guard(connection, group));
+        if (refusal === undefined) continue;
+        if (group.startsWith('user:') || !connection.session) return connection.close(refusal, false);
+        this.services.groups.remove(group, connection);
+      }
+    });
+  }
+
+  private inTurn(connection: Connection, work: () => Promise<void>): void {
+    connection.turn = connection.turn.then(work).catch((error: unknown) => {
+      this.services.log.error({ err: error }, 'A hub call failed');
+      connection.close('Something went wrong on the server.', true);
+    });
+  }
+
+  private pingAll(): void {
+    const ping = frame(PING);
+    for (const connection of this.connections) {
+      const silenceMs = Date.now() - connection.lastHeardAtMs;
+      if (silenceMs > (connection.hasShakenHands ? LONGEST_SILENCE_MS : PING_EVERY_MS)) connection.drop();
+      else if (connection.hasShakenHands) connection.write(ping);
+    }
+  }
+}
+
+/** The message with which `work` was refused, if it was. Other faults pass through. */
+async function refusalOf(work: Promise<void>): Promise<string | undefined> {
+  try {
+    await work;
+    return undefined;
+  } catch (error) {
+    if (error instanceof Refused) return error.message;
+    throw error;
+  }
+}

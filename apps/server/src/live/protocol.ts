@@ -1,0 +1,48 @@
+import type { LiveEvent } from '@poker/contract';
+import { z } from 'zod';
+
+// SignalR's JSON hub protocol: each message is a JSON object followed by a record separator.
+const SEPARATOR = '\x1e';
+
+const encode = (message: object): string => JSON.stringify(message) + SEPARATOR;
+
+export const PING = encode({ type: 6 });
+export const handshakeReply = (error?: string): string => encode({ error });
+export const eventMessage = (event: LiveEvent): string => encode({ type: 1, target: 'Event', arguments: [event] });
+export const completion = (invocationId: string, error?: string): string => encode({ type: 3, invocationId, error });
+export const closeMessage = (error: string, allowReconnect: boolean): string =>
+  encode({ type: 7, error, allowReconnect });
+
+export const handshake = z.object({ protocol: z.literal('json'), version: z.int().min(0).max(2) });
+
+const invocation = z.object({
+  type: z.literal(1),
+  target: z.string(),
+  arguments: z.array(z.unknown()),
+  invocationId: z.string().optional(),
+});
+export type Invocation = z.infer<typeof invocation>;
+
+export const clientMessage = z.union([invocation, z.object({ type: z.literal([6, 7]) })]);
+
+/** Throws on anything but whole JSON messages. */
+export function decode(text: string): unknown[] {
+  if (!text.endsWith(SEPARATOR)) throw new SyntaxError('Incomplete message');
+  return text
+    .slice(0, -1)
+    .split(SEPARATOR)
+    .map((json): unknown => JSON.parse(json));
+}
+
+/** A WebSocket text frame (RFC 6455, 5.2), built once and written as it is to every socket of a group. */
+export function frame(text: string): Buffer {
+  const length = Buffer.byteLength(text);
+  const headerLength = length < 126 ? 2 : length < 65_536 ? 4 : 10;
+  const bytes = Buffer.allocUnsafe(headerLength + length);
+  bytes[0] = 0x81;
+  bytes[1] = length < 126 ? length : length < 65_536 ? 126 : 127;
+  if (headerLength === 4) bytes.writeUInt16BE(length, 2);
+  if (headerLength === 10) bytes.writeBigUInt64BE(BigInt(length), 2);
+  bytes.write(text, headerLength);
+  return bytes;
+}
