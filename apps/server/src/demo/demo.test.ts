@@ -1,0 +1,15 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { apiFor, startTestServer } from '../testing';
+import { stageDemo } from './index';
+
+test('the demo’s player signs in to a tournament in play, with a seat', async () => {
+  const server = await startTestServer();
+  onTestFinished(() => server.stop());
+  const { player } = await stageDemo(server.url);
+  const api = apiFor(server, (await apiFor(server)('POST /auth/sign-in', { body: player })).token);
+
+  const live = (await api('GET /me/tournaments')).items.find(({ status }) => status === 'running');
+  const { entries, me } = await api('GET /tournaments/:tournamentId', { tournamentId: live.id });
+  expect(entries.find(({ playerId }) => playerId === me.playerId)).toMatchObject({ state: 'checkedIn', tableNo: 2 });
+  expect((await fetch(`${server.url}/api/openapi.json`)).status).toBe(200);
+});

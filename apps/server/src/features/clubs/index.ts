@@ -1,0 +1,2 @@
+export { addGuests } from './players';
+export { clubsFeature } from './routes';

@@ -1,0 +1,97 @@
+import type { Player } from '@poker/contract';
+import type { Role } from '@poker/rules';
+import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { users } from '../../db/schema/accounts';
+import { players } from '../../db/schema/clubs';
+import { announceStale, recheckAccess } from '../../live/announce';
+import { conflict, Refused } from '../../refused';
+
+type PlayerStatus = (typeof players.$inferSelect)['status'];
+
+interface Guest {
+  id: string;
+  name: string;
+}
+
+export function listPlayers(db: Db, clubId: string): Promise<Player[]> {
+  return db
+    .select({
+      id: players.id,
+      name: players.name,
+      role: players.role,
+      isGuest: isNull(players.userId).mapWith(Boolean),
+    })
+    .from(players)
+    .where(and(eq(players.clubId, clubId), eq(players.status, 'active')))
+    .orderBy(sql`lower(${players.name})`, players.id);
+}
+
+/**
+ * Gives a user a player in the club, or brings back the one they had, with its history, if its status
+ * is among `from`. Returns null when their player has another status and is left alone.
+ */
+export async function admit(
+  tx: Db,
+  player: { clubId: string; userId: string; role: Role; status: PlayerStatus },
+  from: PlayerStatus[],
+): Promise<{ id: string } | null> {
+  const { clubId, userId, role, status } = player;
+  const [admitted] = await tx
+    .insert(players)
+    .values({ ...player, name: sql`(select display_name from ${users} where id = ${userId})` })
+    .onConflictDoUpdate({
+      target: [players.userId, players.clubId],
+      set: { role, status, since: sql`now()` },
+      setWhere: inArray(players.status, from),
+    })
+    .returning({ id: players.id });
+  if (admitted) await announceRoster(tx, clubId, userId);
+  return admitted ?? null;
+}
+
+export function addMemberByPass(db: Db, clubId: string, passCode: string): Promise<{ id: string }> {
+  return db.transaction(async (tx) => {
+    const [user] = await tx.select({ id: users.id }).from(users).where(eq(users.passCode, passCode));
+    if (!user) throw new Refused(404, 'unknown-pass', 'Unknown pass', 'passCode');
+    const player = await admit(tx, { clubId, userId: user.id, role: 'player', status: 'active' }, [
+      'invited',
+      'left',
+      'removed',
+    ]);
+    if (!player) throw conflict('already-a-member', 'Already a member', 'passCode');
+    return player;
+  });
+}
+
+export async function addGuest(db: Db, clubId: string, guest: Guest): Promise<{ id: string }> {
+  await addGuests(db, clubId, [guest]);
+  const isTaken = await db.$count(players, and(eq(players.id, guest.id), ne(players.clubId, clubId)));
+  if (isTaken) throw conflict('id-in-use', 'That id is already in use.', 'id');
+  return { id: guest.id };
+}
+
+/** A device chooses its guests' ids, so sending them again adds nobody twice. */
+export async function addGuests(db: Db, clubId: string, guests: Guest[]): Promise<void> {
+  if (guests.length === 0) return;
+  await db
+    .insert(players)
+    .values(guests.map((guest) => ({ ...guest, clubId, status: 'active' as const })))
+    .onConflictDoNothing();
+  await announceRoster(db, clubId, null);
+}
+
+/** Tells the club, and the user concerned, that a membership changed, and cuts off what they may no longer hear. */
+export async function announceRoster(db: Db, clubId: string, userId: string | null): Promise<void> {
+  await announceStale(db, `club:${clubId}`, 'GET /clubs/:clubId/players', 'GET /clubs/:clubId');
+  if (!userId) return;
+  await recheckAccess(db, `user:${userId}`);
+  await announceStale(
+    db,
+    `user:${userId}`,
+    'GET /clubs',
+    'GET /clubs/:clubId',
+    'GET /me/tournaments',
+    'GET /tournaments/:tournamentId',
+  );
+}

@@ -1,0 +1,96 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import {
+  type ActionRequest,
+  type FloorSettings,
+  type Ledger,
+  openLedger,
+  type Refusal,
+  record,
+  type Stamp,
+} from '@poker/rules';
+import { eq } from 'drizzle-orm';
+import { type Db, only } from '../../db/database';
+import { actions } from '../../db/schema/floor';
+import { tournaments } from '../../db/schema/tournaments';
+import { derivedColumns, saveDerived } from './derived';
+import { loadLedger, rememberLedger } from './log';
+
+type TournamentRow = typeof tournaments.$inferSelect;
+type Details = Pick<TournamentRow, 'name' | 'startsAt' | 'capacity' | 'leagueId'>;
+
+const RANDOM_RANGE = 2 ** 32;
+const random = (): number => randomInt(RANDOM_RANGE) / RANDOM_RANGE;
+
+/** A tournament under its lock, gathering what one transaction will change. */
+export class FloorDraft {
+  readonly newActions: (typeof actions.$inferInsert)[] = [];
+  details: Partial<Details> | null = null;
+
+  constructor(
+    readonly tournament: TournamentRow,
+    public ledger: Ledger,
+  ) {}
+
+  /** Never before an action already recorded, so that a server clock set back cannot reorder the night. */
+  get nowMs(): number {
+    return Math.max(Date.now(), this.ledger.latestAtMs);
+  }
+
+  get hasChanges(): boolean {
+    return this.newActions.length > 0 || this.details !== null;
+  }
+
+  get version(): number {
+    return this.tournament.version + Number(this.hasChanges);
+  }
+
+  record(request: ActionRequest, stamp: Stamp, requestHash = ''): Refusal | null {
+    const outcome = record(this.ledger, request, stamp, random);
+    if (!outcome.ok) return outcome.refusal;
+    this.ledger = outcome.ledger;
+    const { id: tournamentId, version } = this.tournament;
+    this.newActions.push({ ...outcome.logged, tournamentId, requestHash, version: version + 1 });
+    return null;
+  }
+}
+
+/** Every staff write: lock the tournament, let `work` record actions, then store them with all that follows. */
+export async function changeFloor<Result>(
+  db: Db,
+  tournamentId: string,
+  work: (draft: FloorDraft, tx: Db) => Promise<Result>,
+): Promise<Result> {
+  const { result, ledger } = await db.transaction(async (tx) => {
+    const tournament = only(
+      await tx.select().from(tournaments).where(eq(tournaments.id, tournamentId)).for('no key update'),
+    );
+    const before = await loadLedger(tx, tournament);
+    const draft = new FloorDraft(tournament, before);
+    const result = await work(draft, tx);
+    if (draft.newActions.length > 0) await tx.insert(actions).values(draft.newActions);
+    if (draft.hasChanges) await saveDerived(tx, tournament, before, draft.ledger, draft.details);
+    return { result, ledger: draft.ledger };
+  });
+  rememberLedger(tournamentId, ledger);
+  return result;
+}
+
+/** Creates a tournament with its settings as the first line of its log. Returns its id. */
+export async function openFloor(
+  tx: Db,
+  details: Details & { clubId: string },
+  settings: FloorSettings,
+  actorId: string,
+): Promise<string> {
+  const ledger = openLedger(settings, { id: randomUUID(), actorId });
+  const { id } = only(
+    await tx
+      .insert(tournaments)
+      .values({ ...details, ...derivedColumns(ledger) })
+      .returning({ id: tournaments.id }),
+  );
+  await tx
+    .insert(actions)
+    .values(ledger.log.map((logged) => ({ ...logged, tournamentId: id, requestHash: '', version: 1 })));
+  return id;
+}

@@ -1,0 +1,4 @@
+export { changeFloor, openFloor } from './change-floor';
+export { loadLog } from './log';
+export { refusedByRules } from './refusals';
+export { floorFeature } from './routes';

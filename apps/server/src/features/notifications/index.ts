@@ -1,0 +1,2 @@
+export { notificationsFeature } from './routes';
+export { notifyPlayers } from './store';

@@ -1,0 +1,1 @@
+export { register, settleWaitlist, unregister, withdrawFromAll } from './registration';

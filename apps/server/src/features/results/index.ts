@@ -1,0 +1,2 @@
+export { resultsFeature } from './routes';
+export { replaceResults } from './store';

@@ -1,0 +1,2 @@
+export { createTournament } from './editing';
+export { tournamentsFeature } from './routes';

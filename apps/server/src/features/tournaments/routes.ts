@@ -1,0 +1,37 @@
+import type { Feature } from '../../feature';
+import { guardByRole } from '../../live/access';
+import { register, unregister } from '../registration';
+import { listMyTournaments, listPastTournaments, listSchedule } from './cards';
+import { createTournament, editTournament } from './editing';
+import { publishUpdates } from './publisher';
+import { loadEntry, loadTournament } from './view';
+
+export const tournamentsFeature: Feature = async (services) => {
+  const { db } = services;
+  await publishUpdates(services);
+  return {
+    groupGuards: { tournament: guardByRole(db, 'tournament', 'player') },
+    handlers: {
+      'GET /me/tournaments': async ({ session }) => ({ items: await listMyTournaments(db, session.userId) }),
+      'GET /clubs/:clubId/tournaments': async ({ member }) => ({ items: await listSchedule(db, member) }),
+      'GET /clubs/:clubId/past-tournaments': ({ member, query }) => listPastTournaments(db, member, query.cursor),
+      'POST /clubs/:clubId/tournaments': ({ member, body }) => createTournament(db, member, body),
+      'GET /tournaments/:tournamentId': ({ tournamentId, member }) => loadTournament(db, tournamentId, member),
+      'PATCH /tournaments/:tournamentId': ({ tournamentId, member, body }) =>
+        editTournament(db, tournamentId, member, body),
+
+      async 'PUT /tournaments/:tournamentId/registration'({ tournamentId, member }) {
+        await register(db, tournamentId, member.playerId);
+        return loadEntry(db, tournamentId, member.playerId);
+      },
+      async 'DELETE /tournaments/:tournamentId/registration'({ tournamentId, member }) {
+        await unregister(db, tournamentId, member.playerId);
+        return loadEntry(db, tournamentId, member.playerId);
+      },
+      async 'DELETE /tournaments/:tournamentId/entries/:playerId'({ tournamentId, playerId }) {
+        await unregister(db, tournamentId, playerId);
+        return loadEntry(db, tournamentId, playerId);
+      },
+    },
+  };
+};

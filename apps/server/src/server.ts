@@ -1,0 +1,51 @@
+import type { AddressInfo } from 'node:net';
+import { Sessions } from './auth/sessions';
+import type { Config } from './config';
+import { openDatabase } from './db/open';
+import type { FeatureParts } from './feature';
+import { FEATURES } from './features';
+import { createApp } from './http/app';
+import { addRoutes } from './http/routes';
+import { serveWebApp } from './http/web-app';
+import { Groups } from './live/groups';
+import { Hub } from './live/hub';
+import { serveHub } from './live/transport';
+import type { Services } from './services';
+
+export interface RunningServer {
+  port: number;
+  services: Services;
+  stop(): Promise<void>;
+}
+
+/** Migrates the database, then serves the web app, the API and the hub on one port. */
+export async function startServer(config: Config): Promise<RunningServer> {
+  const app = await createApp(config);
+  const database = await openDatabase(config, app.log);
+  const { db } = database;
+  const services = { config, database, db, log: app.log, sessions: await Sessions.open(db), groups: new Groups() };
+
+  const features: FeatureParts[] = [];
+  for (const feature of FEATURES) features.push(await feature(services));
+  const hub = new Hub(services, Object.assign({}, ...features.map(({ groupGuards }) => groupGuards)));
+
+  async function stop(): Promise<void> {
+    hub.stop();
+    await app.close();
+    for (const feature of features) await feature.stop?.();
+    await database.close();
+  }
+
+  try {
+    for (const feature of features) feature.extend?.(app);
+    addRoutes(app, services, Object.assign({}, ...features.map(({ handlers }) => handlers)));
+    serveHub(app, services, hub);
+    await serveWebApp(app, config.webDir);
+    await hub.start();
+    await app.listen({ port: config.port, host: config.host });
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { port: (app.server.address() as AddressInfo).port, services, stop };
+}
