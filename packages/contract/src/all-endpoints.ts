@@ -2,8 +2,10 @@ import { accountEndpoints } from './accounts';
 import { clubEndpoints } from './clubs';
 import { floorEndpoints } from './floor';
 import { notificationEndpoints } from './notifications';
+import { quickGameEndpoints } from './quick-game';
 import { resultEndpoints } from './results';
 import { systemEndpoints } from './system';
+import { templateEndpoints } from './templates';
 import { tournamentEndpoints } from './tournaments';
 
 export const endpoints = {
@@ -11,7 +13,9 @@ export const endpoints = {
   ...clubEndpoints,
   ...floorEndpoints,
   ...notificationEndpoints,
+  ...quickGameEndpoints,
   ...resultEndpoints,
   ...systemEndpoints,
+  ...templateEndpoints,
   ...tournamentEndpoints,
 };

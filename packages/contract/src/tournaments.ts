@@ -1,4 +1,4 @@
-import { ENTRY_STATES, type FloorSummary, LIMITS, TOURNAMENT_STATUSES } from '@poker/rules';
+import { ENTRY_STATES, type FloorSummary, LIMITS, PLANNING_LIMITS, TOURNAMENT_STATUSES } from '@poker/rules';
 import { z } from 'zod';
 import { role } from './clubs';
 import type { Endpoints } from './endpoint';
@@ -15,8 +15,8 @@ const tournamentFields = floorSettings.extend({
 const tournamentChanges = tournamentFields.partial();
 export type TournamentChanges = z.infer<typeof tournamentChanges>;
 
-const newTournament = tournamentChanges.extend(
-  tournamentFields.pick({
+export const newTournament = tournamentChanges.extend({
+  ...tournamentFields.pick({
     name: true,
     startsAt: true,
     buyIn: true,
@@ -25,7 +25,9 @@ const newTournament = tournamentChanges.extend(
     blindStructure: true,
     payoutPercents: true,
   }).shape,
-);
+  id: id.optional().describe('Choose one to make a retry safe'),
+  weeks: whole(PLANNING_LIMITS.weeks).optional().describe('Repeat weekly, at the same time in the club’s zone'),
+});
 export type NewTournament = z.infer<typeof newTournament>;
 
 export const entry = z.object({

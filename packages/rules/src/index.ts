@@ -3,6 +3,7 @@ export * from './floor';
 export * from './limits';
 export * from './lists';
 export * from './money';
+export * from './planning';
 export * from './registration';
 export * from './roles';
 export * from './stats';

@@ -3,8 +3,10 @@ import { accountsFeature } from './accounts';
 import { clubsFeature } from './clubs';
 import { floorFeature } from './floor';
 import { notificationsFeature } from './notifications';
+import { quickGameFeature } from './quick-game';
 import { resultsFeature } from './results';
 import { systemFeature } from './system';
+import { templatesFeature } from './templates';
 import { tournamentsFeature } from './tournaments';
 
 export const FEATURES: Feature[] = [
@@ -12,7 +14,9 @@ export const FEATURES: Feature[] = [
   clubsFeature,
   floorFeature,
   notificationsFeature,
+  quickGameFeature,
   resultsFeature,
   systemFeature,
+  templatesFeature,
   tournamentsFeature,
 ];

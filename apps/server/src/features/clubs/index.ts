@@ -1,2 +1,3 @@
+export { createClub } from './clubs';
 export { addGuests } from './players';
 export { clubsFeature } from './routes';

@@ -78,7 +78,7 @@ export async function changeFloor<Result>(
 /** Creates a tournament with its settings as the first line of its log. Returns its id. */
 export async function openFloor(
   tx: Db,
-  details: Details & { clubId: string },
+  details: Details & { id: string; clubId: string },
   settings: FloorSettings,
   actorId: string,
 ): Promise<string> {

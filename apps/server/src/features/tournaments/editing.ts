@@ -1,30 +1,45 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { TZDate } from '@date-fns/tz';
 import type { NewTournament, TournamentChanges } from '@poker/contract';
 import { DEFAULT_SETTINGS, type FloorSettings, settingsProblems } from '@poker/rules';
 import { and, eq } from 'drizzle-orm';
 import type { Member } from '../../auth/membership';
-import type { Db } from '../../db/database';
+import { type Db, only } from '../../db/database';
+import { clubs } from '../../db/schema/clubs';
 import { leagues } from '../../db/schema/leagues';
+import { tournaments } from '../../db/schema/tournaments';
 import { announceStale } from '../../live/announce';
-import { invalid } from '../../refused';
+import { conflict, invalid } from '../../refused';
 import { changeFloor, openFloor, refusedByRules } from '../floor';
 
+/** Returns the id of the first, when it repeats. */
 export function createTournament(db: Db, staff: Member, fields: NewTournament): Promise<{ id: string }> {
-  const { name, startsAt, capacity, leagueId = null, ...chosen } = fields;
+  const { id = randomUUID(), weeks = 1, name, startsAt, capacity, leagueId = null, ...chosen } = fields;
   const { clubId, playerId } = staff;
   const settings = playable({ ...DEFAULT_SETTINGS, ...chosen });
   return db.transaction(async (tx) => {
+    // The lock makes a retry wait for the first attempt, and then find it.
+    const { timeZone } = only(await tx.select().from(clubs).where(eq(clubs.id, clubId)).for('no key update'));
+    const [earlier] = await tx.select({ clubId: tournaments.clubId }).from(tournaments).where(eq(tournaments.id, id));
+    if (earlier?.clubId === clubId) return { id };
+    if (earlier) throw conflict('id-in-use', 'That id is already in use.', 'id');
+
     await requireOwnLeague(tx, clubId, leagueId);
-    const id = await openFloor(
-      tx,
-      { clubId, name, startsAt: new Date(startsAt), capacity, leagueId },
-      settings,
-      playerId,
-    );
+    for (let week = 0; week < weeks; week++) {
+      const night = { id: week === 0 ? id : randomUUID(), startsAt: weeksLater(startsAt, week, timeZone) };
+      await openFloor(tx, { ...night, clubId, name, capacity, leagueId }, settings, playerId);
+    }
     await announceStale(tx, `club:${clubId}`, 'GET /me/tournaments', 'GET /clubs/:clubId/tournaments');
     return { id };
   });
+}
+
+/** The same time on the club's wall clock, whatever daylight saving does in between. */
+function weeksLater(instant: string, weeks: number, timeZone: string): Date {
+  const date = new TZDate(Date.parse(instant), timeZone);
+  if (weeks > 0) date.setDate(date.getDate() + 7 * weeks);
+  return new Date(date.getTime());
 }
 
 export function editTournament(db: Db, tournamentId: string, staff: Member, changes: TournamentChanges): Promise<void> {

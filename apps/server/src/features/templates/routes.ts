@@ -1,0 +1,10 @@
+import type { Feature } from '../../feature';
+import { deleteTemplate, listTemplates, saveTemplate } from './templates';
+
+export const templatesFeature: Feature = ({ db }) => ({
+  handlers: {
+    'GET /clubs/:clubId/templates': async ({ clubId }) => ({ items: await listTemplates(db, clubId) }),
+    'POST /clubs/:clubId/templates': ({ clubId, body }) => saveTemplate(db, clubId, body),
+    'DELETE /clubs/:clubId/templates/:templateId': ({ clubId, templateId }) => deleteTemplate(db, clubId, templateId),
+  },
+});

@@ -1,0 +1,23 @@
+export const PLANNING_LIMITS = {
+  /** How many weeks one tournament may be repeated for, the first included. */
+  weeks: { min: 1, max: 52 },
+  templateName: { min: 2, max: 40 },
+  templatesPerClub: { min: 0, max: 50 },
+  quickGameGuests: { min: 1, max: 100 },
+} as const;
+
+/** Names as people type or paste them: one per line, or separated by commas or semicolons. */
+export function splitNames(text: string): string[] {
+  return text
+    .split(/[\n\r\t,;]/)
+    .map((name) => name.trim().replace(/\s+/g, ' '))
+    .filter((name) => name !== '');
+}
+
+/** Why these names cannot make a game, or null if they can. */
+export function lineUpProblem(names: readonly string[], isHostPlaying: boolean): string | null {
+  if (names.length + Number(isHostPlaying) < 2) return 'A game needs at least two players.';
+  const folded = names.map((name) => name.toLowerCase());
+  const repeated = names.find((name, index) => folded.indexOf(name.toLowerCase()) !== index);
+  return repeated ? `${repeated} is there twice. Add an initial to tell them apart.` : null;
+}
