@@ -1,0 +1,18 @@
+import { type Api, createApi } from '@poker/client';
+import { markOnline, probeServer } from './online';
+import { observeServerTime } from './server-time';
+import { endSession, useSession } from './session';
+
+export const api: Api = createApi({
+  serverUrl: () => useSession.getState().serverUrl,
+  token: () => useSession.getState().token,
+  onAnswer: (serverMs, sentAtMs, receivedAtMs) => {
+    observeServerTime(serverMs, sentAtMs, receivedAtMs);
+    markOnline();
+  },
+  onNoAnswer: probeServer,
+  onSessionEnded: (token) => {
+    // A late reply to an earlier session must not end this one.
+    if (token === useSession.getState().token) void endSession('expired');
+  },
+});

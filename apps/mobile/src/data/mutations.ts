@@ -1,0 +1,43 @@
+import { ApiError, type InputArgs } from '@poker/client';
+import type { InputOf, ReplyOf, WriteRoute } from '@poker/contract';
+import { type UseMutationResult, useMutation } from '@tanstack/react-query';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { create } from 'zustand';
+import { api } from './api';
+import { refresh } from './cache';
+
+/** The latest failure that no screen showed itself. The root layout shows it as a toast. */
+export const useFailure = create<{ error: Error | null }>(() => ({ error: null }));
+
+export const showFailure = (error: Error): void => useFailure.setState({ error });
+
+interface Options<R extends WriteRoute> {
+  onSuccess?: (reply: ReplyOf<R>, input: InputOf<R>) => unknown;
+  /** Replaces the toast with the failure's message. */
+  onError?: (error: ApiError, input: InputOf<R>) => unknown;
+}
+
+/** Once it succeeds, whatever is on screen is fetched again. */
+export function useApiMutation<R extends WriteRoute>(
+  route: R,
+  { onSuccess, onError = showFailure }: Options<R> = {},
+): UseMutationResult<ReplyOf<R>, ApiError, InputOf<R>> {
+  return useMutation<ReplyOf<R>, ApiError, InputOf<R>>({
+    mutationFn: (input) => api(route, ...([input] as InputArgs<R>)),
+    onSuccess: async (reply, input) => {
+      await onSuccess?.(reply, input);
+      void refresh();
+    },
+    onError: (error, input) => onError(error, input),
+  });
+}
+
+/** Puts a refusal beside the field that it names. Any other failure is a toast. */
+export function showOnForm<Values extends FieldValues>(
+  form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
+  error: Error,
+): void {
+  const field = error instanceof ApiError ? error.field?.split('.')[0] : undefined;
+  if (field && field in form.getValues()) form.setError(field as Path<Values>, { message: error.message });
+  else showFailure(error);
+}

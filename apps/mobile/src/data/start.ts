@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+import { clearCache, keepCacheStored, restoreCache } from './cache';
+import { connect } from './connect';
+import { restoreServerTime } from './server-time';
+import { restoreSession, useSession } from './session';
+
+/** Starts storing and connecting, afresh whenever the server or the session changes. */
+function followSession(): () => void {
+  let stops = [keepCacheStored(), connect()];
+  const stopAll = (): void => {
+    for (const stop of stops) stop();
+  };
+  const unsubscribe = useSession.subscribe((session, before) => {
+    if (session.token === before.token && session.serverUrl === before.serverUrl) return;
+    // Cleared before storing stops, so that a write still waiting its turn is an empty one.
+    if (session.userId !== before.userId || session.serverUrl !== before.serverUrl) clearCache();
+    stopAll();
+    stops = [keepCacheStored(), connect()];
+  });
+  return () => {
+    unsubscribe();
+    stopAll();
+  };
+}
+
+/** False until the session and cached replies are read, so that the first screen drawn is the right one. */
+export function useDataReady(): boolean {
+  const [isReady, setReady] = useState(false);
+  useEffect(() => {
+    void Promise.all([restoreServerTime(), restoreSession().then(restoreCache)]).finally(() => setReady(true));
+  }, []);
+  useEffect(() => (isReady ? followSession() : undefined), [isReady]);
+  return isReady;
+}

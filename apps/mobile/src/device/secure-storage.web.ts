@@ -1,0 +1,7 @@
+// Browsers have no keychain. Local storage is at least private to our origin.
+
+export const readSecret = async (key: string): Promise<string | null> => localStorage.getItem(key);
+
+export const writeSecret = async (key: string, value: string): Promise<void> => localStorage.setItem(key, value);
+
+export const deleteSecret = async (key: string): Promise<void> => localStorage.removeItem(key);
