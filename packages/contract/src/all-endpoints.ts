@@ -2,6 +2,7 @@ import { accountEndpoints } from './accounts';
 import { clubEndpoints } from './clubs';
 import { floorEndpoints } from './floor';
 import { notificationEndpoints } from './notifications';
+import { passEndpoints } from './pass';
 import { quickGameEndpoints } from './quick-game';
 import { resultEndpoints } from './results';
 import { systemEndpoints } from './system';
@@ -13,6 +14,7 @@ export const endpoints = {
   ...clubEndpoints,
   ...floorEndpoints,
   ...notificationEndpoints,
+  ...passEndpoints,
   ...quickGameEndpoints,
   ...resultEndpoints,
   ...systemEndpoints,

@@ -6,6 +6,7 @@ export * from './events';
 export * from './fields';
 export * from './floor';
 export * from './notifications';
+export * from './pass';
 export * from './quick-game';
 export * from './results';
 export * from './routes';

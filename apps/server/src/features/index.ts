@@ -3,6 +3,7 @@ import { accountsFeature } from './accounts';
 import { clubsFeature } from './clubs';
 import { floorFeature } from './floor';
 import { notificationsFeature } from './notifications';
+import { passFeature } from './pass';
 import { quickGameFeature } from './quick-game';
 import { resultsFeature } from './results';
 import { systemFeature } from './system';
@@ -14,6 +15,7 @@ export const FEATURES: Feature[] = [
   clubsFeature,
   floorFeature,
   notificationsFeature,
+  passFeature,
   quickGameFeature,
   resultsFeature,
   systemFeature,

@@ -1,0 +1,17 @@
+const forPlatform = (platform) => {
+  const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+    resolver: 'react-native-worklets/jest/resolver',
+    // These ship untranspiled modules, as Expo's own packages do.
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(gifted-charts-core|@shopify/flash-list|'),
+    ),
+    moduleNameMapper: { '^lucide-react-native$': require.resolve('lucide-react-native') },
+  };
+};
+
+module.exports = { projects: ['ios', 'android'].map(forPlatform), testTimeout: 60_000 };

@@ -1,0 +1,18 @@
+import { Redirect, useUnstableGlobalHref } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useSession } from '../../data';
+
+const PUBLIC_ROUTE = /^(?:sign-in|auth|tv|standings|\+not-found)(?:\/|$)/;
+
+/** Wraps every screen, so that a new route needs a session unless it is listed here. */
+export function Guard({ routeName, children }: { routeName: string; children: ReactNode }): ReactNode {
+  const isSignedIn = useSession((session) => session.token !== null);
+  return isSignedIn || PUBLIC_ROUTE.test(routeName) ? children : <ToSignIn />;
+}
+
+function ToSignIn(): ReactNode {
+  const [wanted] = useState(useUnstableGlobalHref());
+  // After a chosen sign-out the next person starts at Home, not where the last one left off.
+  const hasLeft = useSession((session) => session.ended === 'signedOut');
+  return <Redirect href={{ pathname: '/sign-in', params: hasLeft || wanted === '/' ? {} : { next: wanted } }} />;
+}

@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { renderRouter } from 'expo-router/testing-library';
+import * as SecureStore from 'expo-secure-store';
+import RootLayout from '../app/_layout';
+import { queryClient } from '../data';
+
+export const ME = { id: 'a3c1f0de-0000-4000-8000-000000000001', displayName: 'Maya R.', passCode: 'ABCD2345EFGH6789' };
+export const TOKEN = `header.${btoa(JSON.stringify({ sub: ME.id }))}.signature`;
+
+/**
+ * Renders `routes` inside the real root layout, over a stand-in server. `replies` maps a call such as
+ * `'GET /me'` to its reply, or to a function of the request's body. A reply with a `code` is a refusal.
+ */
+export async function renderApp(routes, { url = '/', replies = {}, isSignedIn = true } = {}) {
+  await AsyncStorage.clear();
+  queryClient.clear();
+  SecureStore.keychain.clear();
+  if (isSignedIn) SecureStore.keychain.set('poker.token', TOKEN);
+  const known = { 'GET /health': { status: 'ok' }, 'GET /me': ME, ...replies };
+  globalThis.fetch = jest.fn(async (address, { method, body }) => {
+    const found = known[`${method} ${new URL(address).pathname.replace('/api', '')}`];
+    const reply = (typeof found === 'function' ? found(body && JSON.parse(body)) : found) ?? NOT_FOUND;
+    const headers = new Map([['x-server-time', String(Date.now())]]);
+    return { status: reply.code ? (reply.status ?? 400) : 200, headers, json: async () => reply };
+  });
+  return renderRouter({ _layout: RootLayout, ...routes }, { initialUrl: url });
+}
+
+const NOT_FOUND = { status: 404, code: 'not-found', message: 'Not found.' };
