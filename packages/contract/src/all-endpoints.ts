@@ -1,5 +1,6 @@
 import { accountEndpoints } from './accounts';
 import { clubEndpoints } from './clubs';
+import { fileEndpoints } from './files';
 import { floorEndpoints } from './floor';
 import { notificationEndpoints } from './notifications';
 import { passEndpoints } from './pass';
@@ -12,6 +13,7 @@ import { tournamentEndpoints } from './tournaments';
 export const endpoints = {
   ...accountEndpoints,
   ...clubEndpoints,
+  ...fileEndpoints,
   ...floorEndpoints,
   ...notificationEndpoints,
   ...passEndpoints,

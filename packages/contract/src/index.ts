@@ -4,6 +4,7 @@ export * from './clubs';
 export * from './endpoint';
 export * from './events';
 export * from './fields';
+export * from './files';
 export * from './floor';
 export * from './notifications';
 export * from './pass';

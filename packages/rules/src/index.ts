@@ -1,4 +1,5 @@
 export * from './clock';
+export * from './files';
 export * from './floor';
 export * from './limits';
 export * from './lists';

@@ -1,6 +1,7 @@
 import type { Feature } from '../feature';
 import { accountsFeature } from './accounts';
 import { clubsFeature } from './clubs';
+import { filesFeature } from './files';
 import { floorFeature } from './floor';
 import { notificationsFeature } from './notifications';
 import { passFeature } from './pass';
@@ -13,6 +14,7 @@ import { tournamentsFeature } from './tournaments';
 export const FEATURES: Feature[] = [
   accountsFeature,
   clubsFeature,
+  filesFeature,
   floorFeature,
   notificationsFeature,
   passFeature,
