@@ -2,7 +2,7 @@ export { api } from './api';
 export { queryClient, refresh } from './cache';
 export { useLiveEvents, useLiveGroup } from './live';
 export { Loaded } from './loaded';
-export { showFailure, showOnForm, useApiMutation, useFailure } from './mutations';
+export { showFailure, showOnForm, useApiMutation } from './mutations';
 export { newId } from './new-id';
 export { isOnline, useConnection, useIsOnline } from './online';
 export { type PagedQuery, queryKeyOf, useApiQuery, usePagedQuery } from './queries';

@@ -1,5 +1,7 @@
+import { CircleAlert } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Button, Text, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
+import { Button, EmptyState, useColors } from '../ui';
 
 interface LoadedProps<Data> {
   query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
@@ -8,12 +10,13 @@ interface LoadedProps<Data> {
 
 /** Shows a query's data, cached or fresh. Without any, a spinner or the failure with a retry. */
 export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode {
+  const { accent } = useColors();
   if (query.data !== undefined) return children(query.data);
-  if (!query.error) return <ActivityIndicator aria-label="Loading" />;
+  if (!query.error)
+    return <ActivityIndicator aria-label="Loading" color={accent} size="large" style={{ margin: 48 }} />;
   return (
-    <View>
-      <Text role="alert">{query.error.message}</Text>
-      <Button title="Try again" onPress={() => query.refetch()} />
-    </View>
+    <EmptyState icon={CircleAlert} title="This didn’t load" message={query.error.message}>
+      <Button label="Try again" onPress={query.refetch} />
+    </EmptyState>
   );
 }

@@ -2,14 +2,11 @@ import { ApiError, type InputArgs } from '@poker/client';
 import type { InputOf, ReplyOf, WriteRoute } from '@poker/contract';
 import { type UseMutationResult, useMutation } from '@tanstack/react-query';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
-import { create } from 'zustand';
+import { showToast } from '../ui';
 import { api } from './api';
 import { refresh } from './cache';
 
-/** The latest failure that no screen showed itself. The root layout shows it as a toast. */
-export const useFailure = create<{ error: Error | null }>(() => ({ error: null }));
-
-export const showFailure = (error: Error): void => useFailure.setState({ error });
+export const showFailure = (error: Error): void => showToast(error.message);
 
 interface Options<R extends WriteRoute> {
   onSuccess?: (reply: ReplyOf<R>, input: InputOf<R>) => unknown;

@@ -1,1 +1,3 @@
+export { ErrorBoundary, NotFoundScreen } from './dead-ends';
 export { RootLayout } from './root-layout';
+export { TabLayout } from './tab-layout';

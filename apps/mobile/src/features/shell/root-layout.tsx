@@ -1,17 +1,40 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { queryClient, useDataReady } from '../../data';
+import { ToastHost, useColors, useFontsReady } from '../../ui';
+import { NotificationToasts } from '../notifications';
 import { Guard } from './guard';
+import { OfflineBar } from './offline-bar';
+
+void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout(): ReactNode {
-  if (!useDataReady()) return null;
+  const { background, surface, text, line, accent } = useColors();
+  const isReady = [useDataReady(), useFontsReady()].every(Boolean);
+  useEffect(() => {
+    if (isReady) void SplashScreen.hideAsync();
+  }, [isReady]);
+  const colors = { background, card: surface, text, border: line, primary: accent, notification: accent };
+
   return (
-    <QueryClientProvider client={queryClient}>
-      <Stack
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ route, children }) => <Guard routeName={route.name}>{children}</Guard>}
-      />
-    </QueryClientProvider>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
+      {isReady && (
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider value={{ ...DefaultTheme, colors }}>
+            <StatusBar style="auto" />
+            <OfflineBar />
+            <Stack
+              screenOptions={{ headerShown: false }}
+              screenLayout={({ route, children }) => <Guard routeName={route.name}>{children}</Guard>}
+            />
+            <NotificationToasts />
+            <ToastHost />
+          </ThemeProvider>
+        </QueryClientProvider>
+      )}
+    </GestureHandlerRootView>
   );
 }

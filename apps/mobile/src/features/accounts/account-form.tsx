@@ -1,0 +1,103 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { ApiError } from '@poker/client';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { api, beginSession } from '../../data';
+import { Button, FormError, FormField, Text } from '../../ui';
+import { type Credentials, nameSchema, signInSchema, signUpSchema } from './schemas';
+
+type Step = 'signIn' | 'signUp' | 'name';
+
+/** Signs in, or creates an account in two steps. What was typed is kept from step to step. */
+export function AccountForm(): ReactNode {
+  const [step, setStep] = useState<Step>('signIn');
+  const [failure, setFailure] = useState<string>();
+  const isNew = step !== 'signIn';
+  const credentials = useForm<Credentials>({
+    resolver: yupResolver(isNew ? signUpSchema : signInSchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const profile = useForm({ resolver: yupResolver(nameSchema), defaultValues: { displayName: '' } });
+
+  function goTo(next: Step): void {
+    setFailure(undefined);
+    credentials.clearErrors();
+    setStep(next);
+  }
+
+  async function enter(request: Promise<{ token: string }>): Promise<void> {
+    setFailure(undefined);
+    try {
+      await beginSession((await request).token);
+    } catch (error) {
+      if (!(error instanceof ApiError && error.isRefusal)) return setFailure('Sign-in unavailable, try again');
+      if (error.field !== 'email' && error.field !== 'password') return setFailure(error.message);
+      credentials.setError(error.field, { message: error.message });
+      if (isNew) setStep('signUp');
+    }
+  }
+
+  const submitCredentials = credentials.handleSubmit((body) =>
+    isNew ? goTo('name') : enter(api('POST /auth/sign-in', { body })),
+  );
+  const submitName = profile.handleSubmit((name) =>
+    enter(api('POST /auth/sign-up', { body: { ...credentials.getValues(), ...name } })),
+  );
+
+  if (step === 'name') {
+    return (
+      <>
+        <Text role="heading" aria-level={2} variant="heading">
+          What do they call you at the table?
+        </Text>
+        <FormField
+          key="displayName"
+          control={profile.control}
+          name="displayName"
+          label="Display name"
+          autoFocus
+          autoCapitalize="words"
+          autoComplete="name"
+          onSubmitEditing={() => submitName()}
+        />
+        <FormError message={failure} />
+        <Button label="Create account" variant="primary" isBusy={profile.formState.isSubmitting} onPress={submitName} />
+        <Button label="Back" variant="quiet" onPress={() => goTo('signUp')} />
+      </>
+    );
+  }
+  return (
+    <>
+      <FormField
+        control={credentials.control}
+        name="email"
+        label="Email"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={() => credentials.setFocus('password')}
+      />
+      <FormField
+        control={credentials.control}
+        name="password"
+        label="Password"
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete={isNew ? 'new-password' : 'current-password'}
+        onSubmitEditing={() => submitCredentials()}
+      />
+      <FormError message={failure} />
+      <Button
+        label={isNew ? 'Continue' : 'Sign in'}
+        variant="primary"
+        isBusy={credentials.formState.isSubmitting}
+        onPress={submitCredentials}
+      />
+      <Button
+        label={isNew ? 'I have an account' : 'Create an account'}
+        onPress={() => goTo(isNew ? 'signIn' : 'signUp')}
+      />
+    </>
+  );
+}

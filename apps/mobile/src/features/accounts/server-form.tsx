@@ -1,0 +1,41 @@
+import { createApi } from '@poker/client';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { setServerUrl, useSession } from '../../data';
+import { Button, FormField, Text } from '../../ui';
+import { serverUrlOf } from './server-address';
+
+export function ServerForm({ onDone }: { onDone: () => void }): ReactNode {
+  const current = useSession((session) => session.serverUrl);
+  const form = useForm({ defaultValues: { address: current } });
+
+  const submit = form.handleSubmit(async ({ address }) => {
+    const serverUrl = serverUrlOf(address);
+    if (!serverUrl) return form.setError('address', { message: 'Enter an address, such as poker.example.com.' });
+    try {
+      await createApi({ serverUrl: () => serverUrl })('GET /health');
+    } catch {
+      return form.setError('address', { message: `No Poker Companion server answered at ${serverUrl}.` });
+    }
+    await setServerUrl(serverUrl);
+    onDone();
+  });
+
+  return (
+    <>
+      <Text tone="muted">Enter your club’s address, or paste its invitation link.</Text>
+      <FormField
+        control={form.control}
+        name="address"
+        label="Server address"
+        placeholder="poker.example.com"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={() => submit()}
+      />
+      <Button label="Connect" variant="primary" isBusy={form.formState.isSubmitting} onPress={submit} />
+      {current !== '' && <Button label="Cancel" variant="quiet" onPress={onDone} />}
+    </>
+  );
+}

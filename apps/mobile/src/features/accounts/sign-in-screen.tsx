@@ -1,0 +1,78 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Spade } from 'lucide-react-native';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { canChooseServer, useSession } from '../../data';
+import { Button, Card, FIXED, Screen, Text } from '../../ui';
+import { AccountForm } from './account-form';
+import { ServerForm } from './server-form';
+
+/** Only an address inside the app, so that a crafted link cannot send a new session elsewhere. */
+const ownAddress = (next: unknown): string => (typeof next === 'string' && /^\/\w/.test(next) ? next : '/');
+
+export function SignInScreen(): ReactNode {
+  const { next } = useLocalSearchParams();
+  const { token, ended, serverUrl } = useSession();
+  const [isChangingServer, setChangingServer] = useState(false);
+  if (token) return <Redirect href={ownAddress(next)} />;
+
+  return (
+    <Screen>
+      <View
+        style={{
+          flex: 1,
+          justifyContent: 'center',
+          gap: 16,
+          width: '100%',
+          maxWidth: 400,
+          alignSelf: 'center',
+          paddingTop: 24,
+        }}
+      >
+        <Brand />
+        {ended === 'expired' && (
+          <Card role="alert">
+            <Text tone="info">Your session has expired. Sign in again.</Text>
+          </Card>
+        )}
+        {isChangingServer || !serverUrl ? (
+          <ServerForm onDone={() => setChangingServer(false)} />
+        ) : (
+          <>
+            <AccountForm />
+            {canChooseServer && (
+              <Button
+                label={`Server: ${new URL(serverUrl).host}`}
+                variant="quiet"
+                onPress={() => setChangingServer(true)}
+              />
+            )}
+          </>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+function Brand(): ReactNode {
+  return (
+    <View style={{ alignItems: 'center', gap: 8, marginBottom: 16 }}>
+      <View
+        style={{
+          padding: 20,
+          borderRadius: 48,
+          borderWidth: 6,
+          borderStyle: 'dashed',
+          borderColor: FIXED.brass,
+          backgroundColor: FIXED.felt[0],
+        }}
+      >
+        <Spade size={36} color={FIXED.brass} fill={FIXED.brass} />
+      </View>
+      <Text role="heading" variant="title">
+        Poker Companion
+      </Text>
+      <Text tone="muted">Your club’s clock, seats and standings</Text>
+    </View>
+  );
+}

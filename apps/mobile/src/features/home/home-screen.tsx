@@ -1,0 +1,79 @@
+import type { TournamentCard } from '@poker/contract';
+import { router } from 'expo-router';
+import { Bell, CalendarDays, Zap } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { Loaded, useApiQuery, useLiveGroup } from '../../data';
+import { Avatar, Button, EmptyState, IconButton, Screen, Section, Touchable } from '../../ui';
+import { LiveNow } from './live-now';
+import { TournamentRow } from './tournament-row';
+
+const isLive = ({ status }: TournamentCard): boolean => status === 'running' || status === 'paused';
+const isEntered = ({ myEntry }: TournamentCard): boolean => myEntry !== null && myEntry.state !== 'unregistered';
+
+export function HomeScreen(): ReactNode {
+  const me = useApiQuery('GET /me');
+  const clubs = useApiQuery('GET /clubs');
+  const actions = (
+    <>
+      <IconButton label="Notifications" icon={Bell} onPress={() => router.push('/inbox')} />
+      <Touchable aria-label="Settings" style={{ padding: 4 }} onPress={() => router.push('/settings')}>
+        <Avatar name={me.data?.displayName ?? ''} />
+      </Touchable>
+    </>
+  );
+  return (
+    <Screen title="Home" isTab actions={actions}>
+      {clubs.data?.items.map(({ id }) => (
+        <ClubWatcher key={id} clubId={id} />
+      ))}
+      <Loaded query={useApiQuery('GET /me/tournaments')}>{({ items }) => <Tournaments cards={items} />}</Loaded>
+      <Button label="Quick game" icon={Zap} onPress={() => router.push('/quick-game')} />
+    </Screen>
+  );
+}
+
+/** A club's group says when its schedule has changed. */
+function ClubWatcher({ clubId }: { clubId: string }): null {
+  useLiveGroup(`club:${clubId}`);
+  return null;
+}
+
+function Tournaments({ cards }: { cards: TournamentCard[] }): ReactNode {
+  const live = cards.filter((card) => isLive(card) && (isEntered(card) || card.myRole !== 'player'));
+  const rest = cards.filter((card) => !live.includes(card));
+  const mine = rest.filter(isEntered);
+  const others = rest.filter((card) => !isEntered(card));
+  return (
+    <>
+      {live.map(({ id }) => (
+        <LiveNow key={id} tournamentId={id} />
+      ))}
+      {live.length + mine.length === 0 && (
+        <EmptyState
+          icon={CalendarDays}
+          title="No tournaments yet — browse your clubs"
+          message="Join a club with its invitation link, or start your own."
+        >
+          <Button
+            label="Browse clubs"
+            variant={others.length === 0 ? 'primary' : 'secondary'}
+            onPress={() => router.navigate('/clubs')}
+          />
+        </EmptyState>
+      )}
+      <CardSection title="Your tournaments" cards={mine} />
+      <CardSection title="From your clubs" cards={others} />
+    </>
+  );
+}
+
+function CardSection({ title, cards }: { title: string; cards: TournamentCard[] }): ReactNode {
+  if (cards.length === 0) return null;
+  return (
+    <Section title={title}>
+      {cards.map((card) => (
+        <TournamentRow key={card.id} card={card} />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,4 @@
+import type { Notification } from '@poker/contract';
+import { router } from 'expo-router';
+
+export const openNotification = ({ tournamentId }: Notification): void => router.push(`/tournaments/${tournamentId}`);

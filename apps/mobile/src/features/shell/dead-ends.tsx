@@ -1,0 +1,25 @@
+import { type ErrorBoundaryProps, router } from 'expo-router';
+import { CircleAlert, Compass } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, EmptyState, Screen, useColors } from '../../ui';
+
+export function NotFoundScreen(): ReactNode {
+  return (
+    <Screen title="Not found">
+      <EmptyState icon={Compass} title="There’s nothing at this address" message="The link may be old or cut short.">
+        <Button label="Go to Home" variant="primary" onPress={() => router.replace('/')} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <View style={{ flex: 1, justifyContent: 'center', padding: 16, backgroundColor: useColors().background }}>
+      <EmptyState icon={CircleAlert} title="Something went wrong" message={error.message}>
+        <Button label="Try again" variant="primary" onPress={retry} />
+      </EmptyState>
+    </View>
+  );
+}

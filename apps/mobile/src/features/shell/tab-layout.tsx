@@ -1,0 +1,35 @@
+import { Tabs } from 'expo-router';
+import { House, QrCode, Trophy, Users } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FONT, useColors } from '../../ui';
+
+const TABS = [
+  { name: 'index', title: 'Home', Icon: House },
+  { name: 'clubs', title: 'Clubs', Icon: Users },
+  { name: 'pass', title: 'Pass', Icon: QrCode },
+  { name: 'results', title: 'Results', Icon: Trophy },
+];
+
+export function TabLayout(): ReactNode {
+  const { muted } = useColors();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: muted,
+        tabBarLabelStyle: { fontFamily: FONT.semibold, fontSize: 11, lineHeight: 16 },
+        tabBarStyle: { height: 60 + bottom, paddingTop: 4, borderTopWidth: 0 },
+      }}
+    >
+      {TABS.map(({ name, title, Icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{ title, tabBarIcon: ({ color }) => <Icon size={22} color={color} /> }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,11 @@
+export { Avatar } from './avatar';
+export { Button, IconButton, Touchable } from './button';
+export { Card, Row, Section } from './card';
+export { ConfirmDialog } from './confirm-dialog';
+export { EmptyState } from './empty-state';
+export { FONT, useFontsReady } from './fonts';
+export { FormError, FormField } from './form-field';
+export { Screen } from './screen';
+export { Text } from './text';
+export { CARD_RADIUS, FIXED, TOUCH_SIZE, type Tone, useColors } from './theme';
+export { showToast, ToastHost } from './toast';
