@@ -31,7 +31,18 @@ const playRequest = z.discriminatedUnion('type', [
     seat: seat.optional(),
   }),
   seat.extend({ type: z.literal('seat'), playerId: id }),
+  z.object({
+    type: z.literal('drawSeats'),
+    seats: listOf(seat.extend({ playerId: id }), LIMITS.playersPerTournament),
+  }),
+  z.object({ type: z.literal('lockSeat'), playerId: id, isLocked: z.boolean() }),
   knockout,
+  z.object({
+    type: z.literal('deal'),
+    shares: listOf(z.object({ playerId: id, amount: money }), LIMITS.playersPerTournament),
+    playFor: money.default(0),
+  }),
+  z.object({ type: z.literal('markPaid'), playerId: id, total: money }),
   z.object({ type: z.literal('release'), playerId: id }),
   z.object({ type: z.enum(['closeEntries', 'cancel']) }),
 ]);

@@ -8,3 +8,8 @@ export function pickOne<T>(items: readonly T[], random: Random): T | undefined {
 }
 
 export const countFromOne = (length: number): number[] => Array.from({ length }, (_, index) => index + 1);
+
+export function shuffled<T>(items: readonly T[], random: Random): T[] {
+  const rest = [...items];
+  return items.flatMap(() => rest.splice(Math.floor(random() * rest.length), 1));
+}

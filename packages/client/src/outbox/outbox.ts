@@ -44,6 +44,10 @@ export class Outbox {
     this.logs = new Logs(new Shelf(storage, `floor-log ${serverUrl} ${userId} `), api, now);
   }
 
+  static isItsKey(storageKey: string | null): boolean {
+    return /^(?:outbox|floor-log) /.test(storageKey ?? '');
+  }
+
   /** Reads the storage and starts sending. Call it at the start, and when another tab has written. */
   async load(): Promise<void> {
     await this.change(async () => {

@@ -37,6 +37,21 @@ export interface Knockout {
   tableNos?: number[];
 }
 
+export type Seating = Seat & { playerId: PlayerId };
+
+/** Several players move at once, to seats that the device drew and showed. */
+export interface SeatDraw {
+  type: 'drawSeats';
+  seats: Seating[];
+}
+
+export interface Deal {
+  type: 'deal';
+  shares: { playerId: PlayerId; amount: Money }[];
+  /** Goes to the winner on top of their share. */
+  playFor: Money;
+}
+
 export type ClockAction =
   | { type: 'start' | 'pause' | 'resume' }
   | { type: 'goToLevel'; index: number }
@@ -47,7 +62,12 @@ export type PlayAction =
   | Purchase
   | Knockout
   | ClockAction
-  | ({ type: 'seat'; playerId: PlayerId } & Seat)
+  | ({ type: 'seat' } & Seating)
+  | SeatDraw
+  | { type: 'lockSeat'; playerId: PlayerId; isLocked: boolean }
+  | Deal
+  /** `total` is all that the player has been handed so far. */
+  | { type: 'markPaid'; playerId: PlayerId; total: Money }
   /** Gives up the slot held for a knocked-out player who could still rebuy. */
   | { type: 'release'; playerId: PlayerId }
   | { type: 'closeEntries' | 'cancel' }
@@ -98,5 +118,7 @@ export const isPurchase = <Kind extends { type: string }>(
 export function playersIn(action: Action | ActionRequest): PlayerId[] {
   if (action.type === 'amend') return playersIn(action.action);
   if (action.type === 'eliminate') return [...action.playerIds, ...(action.by ?? [])];
+  if (action.type === 'drawSeats') return action.seats.map(({ playerId }) => playerId);
+  if (action.type === 'deal') return action.shares.map(({ playerId }) => playerId);
   return 'playerId' in action ? [action.playerId] : [];
 }

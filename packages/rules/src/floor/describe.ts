@@ -1,8 +1,8 @@
 import { levelName } from '../clock/structure';
 import { LIMITS } from '../limits';
 import { formatMoney } from '../money/currency';
-import { formatChips, formatCountdown, formatSeat, listNames } from '../wording';
-import type { Action, PlayerId, Purchase } from './actions';
+import { formatChips, formatCountdown, formatSeat, listNames, plural } from '../wording';
+import type { Action, Deal, PlayerId, Purchase } from './actions';
 import type { Refusal } from './refusal';
 import type { FloorSettings } from './settings';
 
@@ -27,6 +27,14 @@ export function describeAction(action: Action, vocabulary: Vocabulary): string {
       return `${nameOf(action.playerId)} is not coming back`;
     case 'seat':
       return `${nameOf(action.playerId)} seated at ${formatSeat(action)}`;
+    case 'drawSeats':
+      return `Seats drawn for ${plural(action.seats.length, 'player')}`;
+    case 'lockSeat':
+      return `${nameOf(action.playerId)}’s seat ${action.isLocked ? 'locked' : 'unlocked'}`;
+    case 'deal':
+      return describeDeal(action, vocabulary);
+    case 'markPaid':
+      return `${nameOf(action.playerId)} has been paid ${formatMoney(action.total, settings.currency)}`;
     case 'goToLevel':
       return action.index < settings.blindStructure.length
         ? `Clock moved to ${levelName(settings.blindStructure, action.index).toLowerCase()}`
@@ -60,11 +68,21 @@ function describePurchase({ type, playerId, payment }: Purchase, { nameOf, setti
   return `${nameOf(playerId)} ${verbs[type]} ${price}`;
 }
 
+function describeDeal({ shares, playFor }: Deal, { nameOf, settings: { currency } }: Vocabulary): string {
+  const agreed = listNames(
+    shares.map(({ playerId, amount }) => `${nameOf(playerId)} ${formatMoney(amount, currency)}`),
+  );
+  return `Deal: ${agreed}${playFor > 0 ? `, with ${formatMoney(playFor, currency)} to play for` : ''}`;
+}
+
 export function describeRefusal(refusal: Refusal, vocabulary: Vocabulary): string {
   if (refusal.code === 'depended-on') {
     return `That would make “${describeAction(refusal.blockedBy.action, vocabulary)}” impossible. Undo or correct that line first.`;
   }
   if (refusal.code === 'seat-taken') return `${vocabulary.nameOf(refusal.playerId)} is at ${formatSeat(refusal.seat)}.`;
+  if (refusal.code === 'deal-total') {
+    return `A deal must total the ${formatMoney(refusal.leftToPay, vocabulary.settings.currency)} left to pay.`;
+  }
   if ('playerId' in refusal) return `${vocabulary.nameOf(refusal.playerId)} ${PLAYER_REFUSALS[refusal.code]}`;
   return PLAIN_REFUSALS[refusal.code];
 }
@@ -91,6 +109,8 @@ const PLAIN_REFUSALS = {
   'not-started': 'The clock has not been started.',
   'no-such-level': 'The structure has no such level.',
   'currency-in-use': 'The currency cannot change once money has been taken.',
+  'deal-players': 'A deal needs one amount for each player who is still in.',
+  'deal-made': 'The payouts cannot change after a deal. Undo the deal first.',
   'no-such-action': 'That line is not in this tournament’s log.',
   'already-undone': 'That line has already been undone.',
   'cannot-undo': 'The opening settings cannot be undone. Edit the tournament instead.',

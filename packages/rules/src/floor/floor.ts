@@ -19,6 +19,8 @@ export interface Exit {
 export interface FloorPlayer {
   readonly id: PlayerId;
   readonly seat: Seat | null;
+  /** Draws and balancing leave them where they are. */
+  readonly isSeatLocked: boolean;
   /** Null while they are in. */
   readonly exit: Exit | null;
   readonly rebuys: number;
@@ -27,6 +29,8 @@ export interface FloorPlayer {
   readonly knockouts: number;
   readonly bountyOnHead: Money;
   readonly bountiesWon: Money;
+  /** What a deal gives them in place of their place's prize. */
+  readonly dealShare: Money | null;
 }
 
 /** The room as the log leaves it. Only the fold writes to one, and only to its own copy. */
@@ -41,6 +45,9 @@ export interface Floor {
   taken: Payment;
   /** From knockouts that named nobody. */
   unclaimedBounties: Money;
+  /** What a deal holds back for the winner. Null without a deal. */
+  playFor: Money | null;
+  paidOut: ReadonlyMap<PlayerId, Money>;
   lastExitOrder: number;
   /** Once seats have been drawn, whoever enters draws one too. */
   areSeatsDrawn: boolean;
@@ -57,6 +64,8 @@ export function emptyFloor(settings: FloorSettings): Floor {
     entryCount: 0,
     taken: { amount: 0, pool: 0, fee: 0, bounty: 0, chips: 0 },
     unclaimedBounties: 0,
+    playFor: null,
+    paidOut: new Map(),
     lastExitOrder: 0,
     areSeatsDrawn: false,
     entriesClosedAtMs: null,

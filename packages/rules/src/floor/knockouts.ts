@@ -23,6 +23,7 @@ export function applyKnockout(floor: Floor, knockout: Knockout): Refusal | null 
     awardBounty(floor, player, by);
     updatePlayer(floor, player, {
       seat: null,
+      isSeatLocked: false,
       bountyOnHead: 0,
       exit: { order, namedAs, lastSeat: player.seat, isReleased: false },
     });

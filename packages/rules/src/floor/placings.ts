@@ -29,8 +29,9 @@ export function placingsOf(floor: Floor): Map<PlayerId, Placing> {
   for (const tied of finishingGroups(floor)) {
     const shared = sum(prizes.slice(place - 1, place - 1 + tied.length));
     const shares = tied.length === 1 ? [shared] : splitEvenly(shared, tied.length);
-    for (const [index, { id }] of tied.entries()) {
-      placings.set(id, { place, tieSize: tied.length, prize: shares[index] ?? 0 });
+    for (const [index, { id, dealShare }] of tied.entries()) {
+      const playedFor = place === 1 ? (floor.playFor ?? 0) : 0;
+      placings.set(id, { place, tieSize: tied.length, prize: (dealShare ?? shares[index] ?? 0) + playedFor });
     }
     place += tied.length;
   }

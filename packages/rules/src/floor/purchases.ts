@@ -81,7 +81,8 @@ export function purchaseRefusal(floor: Floor, { type, playerId }: PurchaseReques
 }
 
 function newPlayer(id: PlayerId): FloorPlayer {
-  return { id, seat: null, exit: null, rebuys: 0, addOns: 0, spent: 0, knockouts: 0, bountyOnHead: 0, bountiesWon: 0 };
+  const counts = { rebuys: 0, addOns: 0, spent: 0, knockouts: 0, bountyOnHead: 0, bountiesWon: 0 };
+  return { id, seat: null, isSeatLocked: false, exit: null, dealShare: null, ...counts };
 }
 
 function addPayments(a: Payment, b: Payment): Payment {

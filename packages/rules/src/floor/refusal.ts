@@ -1,3 +1,4 @@
+import type { Money } from '../money/currency';
 import type { LoggedAction, PlayerId, Seat } from './actions';
 
 export type Refusal =
@@ -25,11 +26,14 @@ export type Refusal =
         | 'not-started'
         | 'no-such-level'
         | 'currency-in-use'
+        | 'deal-players'
+        | 'deal-made'
         | 'no-such-action'
         | 'already-undone'
         | 'cannot-undo'
         | 'cannot-amend';
     }
+  | { code: 'deal-total'; leftToPay: Money }
   | { code: 'seat-taken'; playerId: PlayerId; seat: Seat }
   /** The change would make `blockedBy`, which was accepted, impossible. */
   | { code: 'depended-on'; blockedBy: LoggedAction };

@@ -1,5 +1,5 @@
 import { countFromOne, pickOne, type Random } from '../lists';
-import type { PlayerId, Seat } from './actions';
+import type { PlayerId, Seat, Seating } from './actions';
 import { type Floor, type FloorPlayer, updatePlayer } from './floor';
 import type { Refusal } from './refusal';
 
@@ -21,6 +21,21 @@ export function takeSeat(floor: Floor, playerId: PlayerId, { tableNo, seatNo }: 
   const occupant = occupantOf(floor, { tableNo, seatNo });
   if (occupant) updatePlayer(floor, occupant, { seat: null });
   updatePlayer(floor, player, { seat: { tableNo, seatNo } });
+  return null;
+}
+
+/** A draw made offline may name somebody who has gone out since, and the rest of it still stands. */
+export function applySeatDraw(floor: Floor, seats: Seating[]): null {
+  for (const seating of seats) takeSeat(floor, seating.playerId, seating);
+  floor.areSeatsDrawn = true;
+  return null;
+}
+
+export function applySeatLock(floor: Floor, playerId: PlayerId, isSeatLocked: boolean): Refusal | null {
+  const player = floor.players.get(playerId);
+  if (!player) return { code: 'not-checked-in', playerId };
+  if (player.exit) return { code: 'already-out', playerId };
+  updatePlayer(floor, player, { isSeatLocked });
   return null;
 }
 

@@ -1,0 +1,63 @@
+import { sum } from '../lists';
+import type { Money } from '../money/currency';
+import type { PlayerId } from './actions';
+import { prizesLeft } from './deal';
+import type { Floor } from './floor';
+import { bountiesOf, placingsOf, prizePool } from './placings';
+import type { Refusal } from './refusal';
+
+export interface Account {
+  playerId: PlayerId;
+  spent: Money;
+  /** Prize and bounties, or the refund if the tournament is cancelled. */
+  due: Money;
+  paidOut: Money;
+  /** Below zero when a correction has taken back something already paid. */
+  owed: Money;
+}
+
+export interface CashUp {
+  moneyIn: Record<'taken' | 'overlay', Money>;
+  moneyOut: Record<'prizes' | 'prizesLeft' | 'bounties' | 'bountiesLeft' | 'unclaimed' | 'fees' | 'refunds', Money>;
+  accounts: Account[];
+}
+
+const NOTHING_OUT = { prizes: 0, prizesLeft: 0, bounties: 0, bountiesLeft: 0, unclaimed: 0, fees: 0, refunds: 0 };
+
+/** The two sides are counted separately, one from payments and the other from players, and must agree. */
+export function cashUp(floor: Floor): CashUp {
+  const players = [...floor.players.values()];
+  const placings = placingsOf(floor);
+  const isCancelled = floor.ending?.status === 'cancelled';
+  const accounts = players.map((player) => {
+    const won = (placings.get(player.id)?.prize ?? 0) + bountiesOf(floor, player);
+    const due = isCancelled ? player.spent : won;
+    const paidOut = floor.paidOut.get(player.id) ?? 0;
+    return { playerId: player.id, spent: player.spent, due, paidOut, owed: due - paidOut };
+  });
+  const taken = floor.taken.amount;
+  if (isCancelled || players.length === 0) {
+    const refunds = sum(accounts.map(({ due }) => due));
+    return { moneyIn: { taken, overlay: 0 }, moneyOut: { ...NOTHING_OUT, refunds }, accounts };
+  }
+  return {
+    moneyIn: { taken, overlay: prizePool(floor) - floor.taken.pool },
+    moneyOut: {
+      prizes: sum([...placings.values()].map(({ prize }) => prize)),
+      prizesLeft: floor.ending ? 0 : sum(prizesLeft(floor)),
+      bounties: sum(players.map((player) => bountiesOf(floor, player))),
+      bountiesLeft: floor.ending ? 0 : sum(players.map(({ bountyOnHead }) => bountyOnHead)),
+      unclaimed: floor.unclaimedBounties,
+      fees: floor.taken.fee,
+      refunds: 0,
+    },
+    accounts,
+  };
+}
+
+/** It states the total handed over so far, so two staff marking the same payment count it once. */
+export function applyMarkPaid(floor: Floor, playerId: PlayerId, total: Money): Refusal | null {
+  if (!floor.players.has(playerId)) return { code: 'not-checked-in', playerId };
+  floor.paidOut = new Map(floor.paidOut).set(playerId, total);
+  return null;
+}

@@ -1,0 +1,29 @@
+import { sum } from '../lists';
+import type { Money } from '../money/currency';
+import type { Deal } from './actions';
+import { type Floor, playersStillIn, updatePlayer } from './floor';
+import { payoutsOf } from './placings';
+import type { Refusal } from './refusal';
+
+/** What those still in are playing for, best first. After a deal, that is their shares and the amount held back. */
+export function prizesLeft(floor: Floor): Money[] {
+  if (floor.playFor === null) return payoutsOf(floor).slice(0, floor.playersLeft);
+  const shares = playersStillIn(floor).map(({ dealShare }) => dealShare ?? 0);
+  return shares.sort((a, b) => b - a).map((share, index) => share + (index === 0 ? (floor.playFor ?? 0) : 0));
+}
+
+/** A deal divides the pool as it stands, so it also closes entries. Play goes on for places. */
+export function applyDeal(floor: Floor, { shares, playFor }: Deal, atMs: number): Refusal | null {
+  const amounts = new Map(shares.map(({ playerId, amount }) => [playerId, amount]));
+  const players = playersStillIn(floor);
+  if (players.length < 2 || shares.length !== players.length || players.some(({ id }) => !amounts.has(id))) {
+    return { code: 'deal-players' };
+  }
+  const leftToPay = sum(prizesLeft(floor));
+  if (sum([...amounts.values()]) + playFor !== leftToPay) return { code: 'deal-total', leftToPay };
+
+  for (const player of players) updatePlayer(floor, player, { dealShare: amounts.get(player.id) });
+  floor.playFor = playFor;
+  floor.entriesClosedAtMs ??= atMs;
+  return null;
+}
