@@ -1,0 +1,26 @@
+import { StartupError } from '../config';
+import { HELP, readOptions } from './options';
+import { serve, serveDemo } from './serve';
+
+/** What differs between a checkout and an installed package. */
+interface Installation {
+  defaultDataDir: string;
+  webDir: () => Promise<string | undefined>;
+}
+
+export async function main(installation: Installation): Promise<void> {
+  try {
+    await dispatch(installation);
+  } catch (error) {
+    if (!(error instanceof StartupError)) throw error;
+    console.error(error.message);
+    process.exit(1);
+  }
+}
+
+async function dispatch({ defaultDataDir, webDir }: Installation): Promise<void> {
+  const { config, isDemo, wantsHelp, words } = readOptions(process.argv.slice(2), process.env, defaultDataDir);
+  if (wantsHelp) return console.log(HELP);
+  if (words.length > 0) throw new StartupError(`There is no command "${words[0]}". See --help.`);
+  await (isDemo ? serveDemo : serve)({ ...config, webDir: await webDir() });
+}

@@ -1,0 +1,62 @@
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+import { join, relative } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { EXPO_ENV, ROOT, run } from './run';
+
+export const WEB_DIR = join(ROOT, 'dist/web');
+const STAMP = join(ROOT, 'dist/web.stamp');
+const SOURCES = ['package-lock.json', 'scripts', 'packages/rules/src', 'packages/client/src'].concat(
+  ['app.json', 'babel.config.js', 'src', 'public', 'assets'].map((name) => `apps/mobile/${name}`),
+);
+
+/** Builds the web app, unless its sources are as they were at the last build. */
+export async function buildWebIfStale(): Promise<void> {
+  const fingerprint = fingerprintOf(SOURCES.flatMap((source) => filesUnder(join(ROOT, source))));
+  if (existsSync(WEB_DIR) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === fingerprint) return;
+
+  console.log('Building the web app. The first time takes a minute or two…');
+  // Built aside and moved into place, so that a failed build leaves the last one whole.
+  const draft = `${WEB_DIR}-draft`;
+  // Metro caches in the temporary folder, where another checkout's routes could be picked up.
+  const TMPDIR = join(ROOT, 'node_modules/.cache/metro');
+  mkdirSync(TMPDIR, { recursive: true });
+  await run(`npx expo export --platform web --output-dir "${draft}"`, {
+    cwd: join(ROOT, 'apps/mobile'),
+    env: { ...EXPO_ENV, TMPDIR },
+  });
+  await Promise.all(
+    filesUnder(draft)
+      .filter((file) => /\.(js|css|html|json|ttf|wasm)$/.test(file))
+      .map(compress),
+  );
+  rmSync(WEB_DIR, { recursive: true, force: true });
+  renameSync(draft, WEB_DIR);
+  writeFileSync(STAMP, fingerprint);
+}
+
+function filesUnder(path: string): string[] {
+  if (!existsSync(path)) return [];
+  return statSync(path).isDirectory()
+    ? readdirSync(path)
+        .sort()
+        .flatMap((name) => filesUnder(join(path, name)))
+    : [path];
+}
+
+function fingerprintOf(files: string[]): string {
+  const hash = createHash('sha256');
+  for (const file of files.filter((name) => !/\.test\.tsx?$/.test(name)))
+    hash.update(relative(ROOT, file)).update(readFileSync(file));
+  return hash.digest('hex');
+}
+
+async function compress(file: string): Promise<void> {
+  const content = readFileSync(file);
+  const brotli = await promisify(brotliCompress)(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } });
+  await writeFile(`${file}.br`, brotli);
+  // Browsers accept brotli only over HTTPS and from localhost.
+  await writeFile(`${file}.gz`, await promisify(gzip)(content));
+}

@@ -1,0 +1,59 @@
+import fs from 'node:fs';
+import { sql } from 'drizzle-orm';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { openEmbedded } from '../../apps/server/src/db/embedded';
+import { apiFor, createClub, createTestStorage, createTournament } from '../../apps/server/src/testing';
+import { launch } from './support';
+
+async function newStorage() {
+  const storage = await createTestStorage();
+  onTestFinished(storage.remove);
+  return storage;
+}
+
+test('killed in mid-level, the server loses nothing and the clock is where it should be', async () => {
+  const storage = await newStorage();
+  const first = await launch(storage);
+  const club = await createClub(first, ['Ana']);
+  const night = await createTournament(club);
+  await night.register(club.members[0]);
+  await night.act({ type: 'start', at: new Date(Date.now() - 25 * 60_000).toISOString() });
+  await night.act({ type: 'checkIn', playerId: club.host.playerId });
+  const { serverNow: _, ...before } = await night.view();
+  await first.stop('SIGKILL');
+
+  const second = await launch(storage);
+  const after = await apiFor(second, club.host.token)('GET /tournaments/:tournamentId', {
+    tournamentId: night.tournamentId,
+  });
+  expect(after).toMatchObject({ ...before, currentLevel: 1, playersLeft: 1 });
+  expect(await second.stop()).toBe(0);
+});
+
+test('a second server on the same data refuses to start and says why', async () => {
+  const { dataDir } = await newStorage();
+  const first = await launch({ dataDir });
+  const second = await launch({ dataDir });
+  expect(await second.exited).toBe(1);
+  expect(second.output).toContain(`Another server is already using the data in ${dataDir}`);
+  expect(await apiFor(first)('GET /health')).toEqual({ status: 'ok' });
+});
+
+test('the demo prints two sign-ins and leaves real data alone', async () => {
+  const storage = await newStorage();
+  const demo = await launch(storage, '--demo');
+  const [, email, password] = demo.output.match(/Staff +(\S+) +(\S+)\n +Player/);
+  expect(await apiFor(demo)('POST /auth/sign-in', { body: { email, password } })).toHaveProperty('token');
+  expect(await demo.stop()).toBe(0);
+  expect(fs.readdirSync(storage.dataDir)).toEqual([]);
+});
+
+test('every commit to the embedded database is synced to disk', async () => {
+  const database = await openEmbedded((await newStorage()).dataDir, console);
+  const fsync = vi.spyOn(fs, 'fsyncSync');
+  for (let commit = 0; commit < 10; commit++)
+    await database.db.execute(sql`insert into secrets values (${`name-${commit}`}, '')`);
+  expect(fsync.mock.calls.length).toBeGreaterThanOrEqual(10);
+  fsync.mockRestore();
+  await database.close();
+});
