@@ -13,6 +13,7 @@ export interface OutboxOptions {
   /** Server time. */
   now: () => number;
   newId: () => string;
+  onRefused?: (queued: QueuedAction) => void;
 }
 
 export type Recording = { ok: true; logged: LoggedAction[]; ledger: Ledger } | { ok: false; refusal: Refusal };
@@ -25,8 +26,6 @@ const LONGEST_RETRY_MS = 5_000;
 export class Outbox {
   /** In order of play, refused ones included. It is replaced, never edited. */
   queue: readonly QueuedAction[] = [];
-  /** The last attempt to send got no verdict. */
-  isStalled = false;
 
   private readonly shelf: Shelf<QueuedAction>;
   private readonly logs: Logs;
@@ -143,9 +142,7 @@ export class Outbox {
     clearTimeout(this.retryTimer);
     this.sending ??= this.drain().then((isDrained) => {
       this.sending = null;
-      this.isStalled = !isDrained;
       this.failures = isDrained ? 0 : this.failures + 1;
-      this.announce();
       if (this.isClosed || this.unsent().length === 0) return;
       const delayMs = isDrained ? 0 : Math.min(LONGEST_RETRY_MS, 250 * 2 ** this.failures);
       this.retryTimer = setTimeout(() => void this.send(), delayMs);
@@ -175,6 +172,7 @@ export class Outbox {
       await this.forget(accepted);
       await this.replace(refused);
     });
+    for (const queued of refused) this.options.onRefused?.(queued);
   }
 
   private unsent(tournamentId?: string): QueuedAction[] {

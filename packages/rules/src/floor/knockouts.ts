@@ -20,11 +20,14 @@ export function applyKnockout(floor: Floor, knockout: Knockout): Refusal | null 
   floor.playersLeft -= playerIds.length;
   for (const [namedAs, player] of playersById(floor, playerIds).entries()) {
     const order = floor.lastExitOrder - (ranks[namedAs] ?? 0);
-    awardBounty(floor, player, by);
+    // After a deal, whoever leaves without losing a hand takes their own bounty with them.
+    const kept = player.dealShare !== null && by.length === 0 ? player.bountyOnHead : 0;
+    if (kept === 0) awardBounty(floor, player, by);
     updatePlayer(floor, player, {
       seat: null,
       isSeatLocked: false,
       bountyOnHead: 0,
+      bountiesWon: player.bountiesWon + kept,
       exit: { order, namedAs, lastSeat: player.seat, isReleased: false },
     });
   }

@@ -1,23 +1,48 @@
 import { Outbox } from '@poker/client';
 import { plural } from '@poker/rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { api, newId, onSignOut, serverNow, showFailure, useConnection, useSession } from '../../data';
+import { showToast } from '../../ui';
 
 /** Null while nobody is signed in, and until the stored queue has been read. */
 export const useOutbox = create<Outbox | null>(() => null);
 
-/** For the root layout: sends the signed-in user's queue whichever screen is open. */
+let isFollowing = false;
+
+/** From the first call on, the signed-in user's queue is sent whichever screen is open. */
 export function useOutboxSending(): void {
-  const serverUrl = useSession((session) => session.serverUrl);
-  const userId = useSession((session) => session.userId);
-  useEffect(() => (userId ? openOutbox(serverUrl, userId) : undefined), [serverUrl, userId]);
+  useEffect(() => {
+    if (isFollowing) return;
+    isFollowing = true;
+    let close = openOutbox();
+    useSession.subscribe(({ serverUrl, userId }, before) => {
+      if (serverUrl === before.serverUrl && userId === before.userId) return;
+      close?.();
+      close = openOutbox();
+    });
+  }, []);
 }
 
-function openOutbox(serverUrl: string, userId: string): () => void {
-  const outbox = new Outbox({ api, storage: AsyncStorage, serverUrl, userId, now: serverNow, newId });
+function openOutbox(): (() => void) | null {
+  const { serverUrl, userId } = useSession.getState();
+  if (!userId) return null;
+  const outbox = new Outbox({
+    api,
+    storage: AsyncStorage,
+    serverUrl,
+    userId,
+    now: serverNow,
+    newId,
+    onRefused: ({ tournamentId, refusal }) =>
+      showToast(`Not recorded: ${refusal}`, {
+        label: 'Review',
+        onPress: () => router.navigate(`/tournaments/${tournamentId}/run`),
+      }),
+  });
   let isOpen = true;
   outbox.load().then(() => isOpen && useOutbox.setState(outbox, true), showFailure);
 
@@ -36,7 +61,7 @@ function openOutbox(serverUrl: string, userId: string): () => void {
 
 function unsentWarning(count: number): string | null {
   if (count === 0) return null;
-  return `This device holds ${plural(count, 'tournament action')} that the server does not have. Nobody else will see that until you sign in here again.`;
+  return `This device holds ${plural(count, 'tournament action')} that the server does not have. Nothing is sent until you sign in here again.`;
 }
 
 function watchOtherTabs(onWrite: () => void): () => void {

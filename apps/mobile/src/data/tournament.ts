@@ -1,0 +1,22 @@
+import { type ApiError, applyUpdate } from '@poker/client';
+import type { Tournament } from '@poker/contract';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { queryClient } from './cache';
+import { useLiveGroup } from './live';
+import { queryKeyOf, useApiQuery } from './queries';
+
+const ROUTE = 'GET /tournaments/:tournamentId';
+
+/** A tournament as the server has it, kept up to date by the hub. */
+export function useTournament(tournamentId: string): UseQueryResult<Tournament, ApiError> {
+  const query = useApiQuery(ROUTE, { tournamentId });
+  useLiveGroup(`tournament:${tournamentId}`, (event) => {
+    if (event.type !== 'tournament') return;
+    const key = queryKeyOf(ROUTE, { tournamentId });
+    const held = queryClient.getQueryData<Tournament>(key);
+    const updated = held && applyUpdate(held, event);
+    if (updated) queryClient.setQueryData(key, updated);
+    else void query.refetch();
+  });
+  return query;
+}

@@ -1,0 +1,26 @@
+import { currencyDigits, LIMITS, type Money, toWholeUnits } from '@poker/rules';
+
+const WHOLE = /^(?:\d+|[1-9]\d{0,2}([.,'\s])\d{3}(?:\1\d{3})*)$/;
+
+function readWhole(text: string): number | null {
+  return WHOLE.test(text) ? Number(text.replace(/\D/g, '')) : null;
+}
+
+/** “745000”, “745,000” and “745 000” are the same. Null if it is no count of chips. */
+export function readChips(text: string): number | null {
+  const chips = readWhole(text.trim());
+  return chips !== null && chips > 0 && chips <= LIMITS.chips.max ? chips : null;
+}
+
+/** The last point or comma starts the decimals, unless more digits follow than the currency has. */
+export function readMoney(text: string, currency: string): Money | null {
+  const digits = currencyDigits(currency);
+  const [, before, after = ''] = text.trim().match(/^(.+)[.,](\d*)$/) ?? [];
+  const hasDecimals = before !== undefined && after.length <= digits;
+  const units = readWhole(hasDecimals ? before : text.trim());
+  if (units === null) return null;
+  const amount = units * 10 ** digits + (hasDecimals ? Number(after.padEnd(digits, '0')) : 0);
+  return amount <= LIMITS.money.max ? amount : null;
+}
+
+export const moneyAsTyped = (amount: Money, currency: string): string => String(toWholeUnits(amount, currency));
