@@ -9,39 +9,58 @@ import { Text } from './text';
 
 interface Props {
   title?: string;
+  subtitle?: string;
   /** A tab has a large title and no way back. */
   isTab?: boolean;
+  /** Where Back leads when the screen was opened from a link. */
+  parent?: string;
   actions?: ReactNode;
+  /** The child is a list that scrolls by itself. */
+  holdsList?: boolean;
+  /** Stays under the thumb, whatever is scrolled. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 const COLUMN = { width: '100%', maxWidth: 640, alignSelf: 'center', paddingHorizontal: 16 } as const;
 
-const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
+export const goBack = (parent = '/'): void => (router.canGoBack() ? router.back() : router.replace(parent));
 
-export function Screen({ title, isTab, actions, children }: Props): ReactNode {
+export function Screen({ title, subtitle, isTab, parent, actions, holdsList, footer, children }: Props): ReactNode {
   return (
     <SafeAreaView style={{ flex: 1 }} edges={isTab ? ['top', 'left', 'right'] : undefined}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        {title && (
-          <Row style={[COLUMN, { minHeight: 64, gap: 4 }]}>
+        {title !== undefined && (
+          <Row style={[COLUMN, { minHeight: 64, gap: 0 }]}>
             {!isTab && (
               <View style={{ marginLeft: -12 }}>
-                <IconButton label="Back" icon={ChevronLeft} onPress={goBack} />
+                <IconButton label="Back" icon={ChevronLeft} onPress={() => goBack(parent)} />
               </View>
             )}
-            <Text role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={1} style={{ flex: 1 }}>
-              {title}
-            </Text>
+            <View style={{ flex: 1 }}>
+              <Text role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={1}>
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="caption" tone="muted" numberOfLines={1}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
             {actions}
           </Row>
         )}
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[COLUMN, { flexGrow: 1, gap: 12, paddingBottom: 24 }]}
-        >
-          {children}
-        </ScrollView>
+        {holdsList ? (
+          <View style={[COLUMN, { flex: 1, gap: 12 }]}>{children}</View>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[COLUMN, { flexGrow: 1, gap: 12, paddingBottom: 24 }]}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer ? <View style={[COLUMN, { paddingVertical: 12, gap: 8 }]}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );

@@ -5,6 +5,7 @@ import { type Tone, useColors } from './theme';
 
 const variants = StyleSheet.create({
   clock: { fontFamily: FONT.bold, fontSize: 52, letterSpacing: -2, fontVariant: ['tabular-nums'] },
+  figure: { fontFamily: FONT.bold, fontSize: 22, letterSpacing: -0.3, fontVariant: ['tabular-nums'] },
   title: { fontFamily: FONT.bold, fontSize: 28, letterSpacing: -0.6 },
   heading: { fontFamily: FONT.semibold, fontSize: 18 },
   strong: { fontFamily: FONT.semibold, fontSize: 15 },

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useColorScheme } from 'react-native';
 
 const dark = {
@@ -40,4 +41,10 @@ export const FIXED = {
 export const TOUCH_SIZE = 44;
 export const CARD_RADIUS = 16;
 
-export const useColors = (): Palette => (useColorScheme() === 'light' ? light : dark);
+/** True on felt and on the display, which are dark in either theme. */
+export const AlwaysDark = createContext(false);
+
+export function useColors(): Palette {
+  const isAlwaysDark = useContext(AlwaysDark);
+  return useColorScheme() === 'light' && !isAlwaysDark ? light : dark;
+}

@@ -4,7 +4,7 @@ import { Bell, CalendarDays, Zap } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Loaded, useApiQuery, useLiveGroup } from '../../data';
 import { Avatar, Button, EmptyState, IconButton, Screen, Section, Touchable } from '../../ui';
-import { LiveNow } from './live-now';
+import { LiveNow } from '../clock';
 import { TournamentRow } from './tournament-row';
 
 const isLive = ({ status }: TournamentCard): boolean => status === 'running' || status === 'paused';

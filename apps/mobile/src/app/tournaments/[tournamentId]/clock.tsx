@@ -1,0 +1,1 @@
+export { LiveClockScreen as default } from '../../../features/clock';

@@ -1,0 +1,89 @@
+import type { Tournament } from '@poker/contract';
+import { formatMoney, hasRole, ordinal } from '@poker/rules';
+import { router, useLocalSearchParams } from 'expo-router';
+import { Armchair, ClipboardList, Maximize } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Loaded } from '../../data';
+import { Felt, FIXED, IconButton, Pill, Row, Screen, StatTiles, Text } from '../../ui';
+import { StaffControls, useFloorView } from '../floor';
+import { TimeToBreak } from './countdown';
+import { averageStack, myEntry, seatOf, shortChips } from './figures';
+import { Payouts } from './payouts';
+import { ClockRing } from './ring';
+import { useLevel } from './use-level';
+
+export function LiveClockScreen(): ReactNode {
+  const { tournamentId } = useLocalSearchParams<{ tournamentId: string }>();
+  const query = useFloorView(tournamentId);
+  const address = `/tournaments/${tournamentId}`;
+  const actions = query.data && (
+    <>
+      {hasRole(query.data.me.role, 'staff') && (
+        <IconButton label="Run tournament" icon={ClipboardList} onPress={() => router.push(`${address}/run`)} />
+      )}
+      <IconButton label="Display" icon={Maximize} onPress={() => router.push(`${address}/display`)} />
+    </>
+  );
+  return (
+    <Screen title={query.data?.name ?? 'Live clock'} subtitle={query.data?.clubName} parent={address} actions={actions}>
+      <Loaded query={query}>{(tournament) => <LiveClock tournament={tournament} />}</Loaded>
+    </Screen>
+  );
+}
+
+function LiveClock({ tournament }: { tournament: Tournament }): ReactNode {
+  const level = useLevel(tournament);
+  const stack = averageStack(tournament);
+  return (
+    <>
+      <ClockRing tournament={tournament} level={level} />
+      {level.note && (
+        <View role="status" style={{ alignItems: 'center' }}>
+          <Pill tone="accent" label={level.note} />
+        </View>
+      )}
+      <Row style={{ justifyContent: 'space-between', flexWrap: 'wrap', rowGap: 0 }}>
+        <Text tone="muted">
+          {level.next ? 'Next ' : 'These blinds hold to the end'}
+          <Text variant="strong">{level.next}</Text>
+        </Text>
+        {level.hasBreakAhead && (
+          <Text tone="muted">
+            Break in{' '}
+            <Text variant="strong" style={{ fontVariant: ['tabular-nums'] }}>
+              <TimeToBreak timed={tournament} />
+            </Text>
+          </Text>
+        )}
+      </Row>
+      <StaffControls tournamentId={tournament.id} />
+      <MySeat tournament={tournament} />
+      <StatTiles
+        stats={{
+          'Players left': `${tournament.playersLeft} / ${tournament.playerCount}`,
+          'Avg stack': stack === null ? null : shortChips(stack),
+          'Prize pool': formatMoney(tournament.prizePool, tournament.currency),
+        }}
+      />
+      <Payouts tournament={tournament} />
+    </>
+  );
+}
+
+/** The player's seat while they are in, and their place once they are out. */
+export function MySeat({ tournament }: { tournament: Tournament }): ReactNode {
+  const entry = myEntry(tournament);
+  const seat = seatOf(entry);
+  if (!entry || !(seat || entry.place)) return null;
+  const prize = entry.winnings > 0 ? formatMoney(entry.winnings, tournament.currency) : '';
+  return (
+    <Felt style={{ flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 }}>
+      {seat && <Armchair size={22} color={FIXED.onFelt.text} />}
+      <Text variant="heading" style={{ flexGrow: 1 }}>
+        {seat ?? `You finished ${entry.tieSize > 1 ? 'joint ' : ''}${ordinal(entry.place ?? 0)}`}
+      </Text>
+      <Text variant={seat ? 'caption' : 'heading'}>{seat ? 'Your seat' : prize}</Text>
+    </Felt>
+  );
+}

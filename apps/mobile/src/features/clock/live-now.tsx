@@ -1,0 +1,49 @@
+import type { Tournament } from '@poker/contract';
+import { router } from 'expo-router';
+import { Armchair, ChevronRight } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Loaded } from '../../data';
+import { Felt, FIXED, Row, Text, Touchable } from '../../ui';
+import { useFloorView } from '../floor';
+import { Countdown, LevelProgress } from './countdown';
+import { myEntry, seatOf } from './figures';
+import { useLevel } from './use-level';
+
+export function LiveNow({ tournamentId }: { tournamentId: string }): ReactNode {
+  return <Loaded query={useFloorView(tournamentId)}>{(tournament) => <LiveBanner tournament={tournament} />}</Loaded>;
+}
+
+export function LiveBanner({ tournament }: { tournament: Tournament }): ReactNode {
+  const level = useLevel(tournament);
+  return (
+    <Touchable role="link" onPress={() => router.push(`/tournaments/${tournament.id}/clock`)}>
+      <Felt style={{ padding: 18, gap: 6 }}>
+        <Row style={{ justifyContent: 'space-between' }}>
+          <Text variant="label" tone={level.note ? 'accent' : 'good'} style={{ flexShrink: 1 }}>
+            ● {level.note ?? 'Live now'}
+          </Text>
+          <Text variant="caption">
+            {tournament.playersLeft} of {tournament.playerCount} left
+          </Text>
+        </Row>
+        <Text variant="heading">{tournament.name}</Text>
+        <Row style={{ flexWrap: 'wrap', rowGap: 0, alignItems: 'flex-end' }}>
+          <Countdown timed={tournament} size={54} />
+          <View style={{ flexGrow: 1, alignItems: 'flex-end', paddingBottom: 6 }}>
+            {level.blinds && <Text variant="label">{level.name}</Text>}
+            <Text variant="heading">{level.blinds ?? level.name}</Text>
+          </View>
+        </Row>
+        <LevelProgress timed={tournament} />
+        <Row style={{ marginTop: 8 }}>
+          <Armchair size={18} color={FIXED.onFelt.text} />
+          <Text variant="strong" style={{ flex: 1 }}>
+            {seatOf(myEntry(tournament)) ?? 'Open the clock'}
+          </Text>
+          <ChevronRight size={18} color={FIXED.onFelt.text} />
+        </Row>
+      </Felt>
+    </Touchable>
+  );
+}

@@ -1,0 +1,31 @@
+import type { Tournament } from '@poker/contract';
+import { formatMoney, isClosedAt, ordinal } from '@poker/rules';
+import type { ReactNode } from 'react';
+import { List, Row, Text } from '../../ui';
+import { useNow } from './use-clock';
+
+export function Payouts({ tournament }: { tournament: Tournament }): ReactNode {
+  const { payouts, playersLeft, prizePool, currency } = tournament;
+  const isFinal = useNow((nowMs) => isClosedAt(tournament.entriesCloseAtMs, nowMs));
+  if (prizePool === 0) return null;
+  const toGo = playersLeft - payouts.length;
+  const progress = toGo > 0 ? `${toGo} from the money` : 'In the money';
+  return (
+    <List>
+      <Row style={{ justifyContent: 'space-between', flexWrap: 'wrap', rowGap: 0, paddingTop: 16, paddingBottom: 10 }}>
+        <Text role="heading" aria-level={2} variant="label" tone="muted">
+          Payouts
+        </Text>
+        <Text variant="caption" tone="muted">
+          {isFinal ? playersLeft > 1 && progress : 'Provisional until entries close'}
+        </Text>
+      </Row>
+      {payouts.map((amount, index) => (
+        <Row key={ordinal(index + 1)} style={{ justifyContent: 'space-between', paddingVertical: 9 }}>
+          <Text>{ordinal(index + 1)}</Text>
+          <Text variant="strong">{formatMoney(amount, currency)}</Text>
+        </Row>
+      ))}
+    </List>
+  );
+}

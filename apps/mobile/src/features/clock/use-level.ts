@@ -1,0 +1,44 @@
+import {
+  type AnteType,
+  formatAnte,
+  formatBlinds,
+  levelAt,
+  levelName,
+  nextBlinds,
+  type TournamentStatus,
+} from '@poker/rules';
+import { useIsOnline } from '../../data';
+import { type Timed, useClock } from './use-clock';
+
+export interface LevelText {
+  index: number;
+  name: string;
+  /** Null on a break. */
+  blinds: string | null;
+  ante: string | null;
+  next: string | null;
+  hasBreakAhead: boolean;
+  /** Why the clock is not to be taken at face value, if so. */
+  note: string | null;
+}
+
+const STANDING_STILL = { scheduled: 'Not started', paused: 'Paused', finished: 'Finished', cancelled: 'Cancelled' };
+
+/** The current level in words. It renders again when the level turns over, not every second. */
+export function useLevel(night: Timed & { anteType: AnteType; status: TournamentStatus }): LevelText {
+  const { blindStructure, anteType, status } = night;
+  const index = useClock(night, (reading) => reading.index);
+  const isOutOfLevels = useClock(night, (reading) => reading.isOutOfLevels);
+  const level = levelAt(blindStructure, index);
+  const next = nextBlinds(blindStructure, index);
+  const state = status === 'running' ? isOutOfLevels && 'Last level' : STANDING_STILL[status];
+  return {
+    index,
+    name: levelName(blindStructure, index),
+    blinds: level.isBreak ? null : formatBlinds(level),
+    ante: formatAnte(level, anteType),
+    next: next && formatBlinds(next),
+    hasBreakAhead: blindStructure.slice(index + 1).some(({ isBreak }) => isBreak),
+    note: [state, !useIsOnline() && 'Clock may be stale'].filter(Boolean).join(' · ') || null,
+  };
+}

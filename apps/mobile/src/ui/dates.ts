@@ -1,0 +1,49 @@
+type Instant = string | number | Date;
+
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+/** In the viewer's language, and in their zone unless `options` names one. */
+export function formatInstant(instant: Instant, options: Intl.DateTimeFormatOptions): string {
+  const key = JSON.stringify(options);
+  const format = formats.get(key) ?? new Intl.DateTimeFormat(undefined, options);
+  formats.set(key, format);
+  return format.format(new Date(instant));
+}
+
+const TIME = { hour: 'numeric', minute: '2-digit' } as const;
+
+export const formatTime = (instant: Instant): string => formatInstant(instant, TIME);
+export const formatWeekday = (instant: Instant): string => formatInstant(instant, { weekday: 'short' });
+
+/** "8 Jan", with the year unless it is this one. */
+export function formatDay(instant: Instant, options: Intl.DateTimeFormatOptions = {}): string {
+  const isThisYear = new Date(instant).getFullYear() === new Date().getFullYear();
+  return formatInstant(instant, {
+    day: 'numeric',
+    month: 'short',
+    year: isThisYear ? undefined : 'numeric',
+    ...options,
+  });
+}
+
+export const formatDayAndTime = (instant: Instant): string =>
+  `${formatDay(instant, { weekday: 'short' })}, ${formatTime(instant)}`;
+
+/** "20:30 in New York", or null where the club's clocks read the same as the viewer's. */
+export function clubTime(instant: Instant, timeZone: string): string | null {
+  try {
+    const there = formatInstant(instant, { ...TIME, timeZone });
+    return there === formatTime(instant) ? null : `${there} in ${placeOf(timeZone)}`;
+  } catch {
+    // Hermes throws for zone names that the phone spells differently.
+    return null;
+  }
+}
+
+export const placeOf = (timeZone: string): string => timeZone.replace(/.*\//, '').replaceAll('_', ' ');
+
+/** "4 h 20 min". */
+export function formatMinutes(minutes: number): string {
+  const [hours, rest] = [Math.floor(minutes / 60), Math.round(minutes % 60)];
+  return [hours > 0 && `${hours} h`, (rest > 0 || hours === 0) && `${rest} min`].filter(Boolean).join(' ');
+}
