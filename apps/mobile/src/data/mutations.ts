@@ -6,7 +6,11 @@ import { showToast } from '../ui';
 import { api } from './api';
 import { refresh } from './cache';
 
-export const showFailure = (error: Error): void => showToast(error.message);
+/** Offers `retry` unless the server said no. */
+export function showFailure(error: Error, retry?: () => void): void {
+  const isWorthRetrying = retry && !(error instanceof ApiError && error.isRefusal);
+  showToast(error.message, isWorthRetrying ? { label: 'Retry', onPress: retry } : undefined);
+}
 
 interface Options<R extends WriteRoute> {
   onSuccess?: (reply: ReplyOf<R>, input: InputOf<R>) => unknown;
@@ -17,16 +21,17 @@ interface Options<R extends WriteRoute> {
 /** Once it succeeds, whatever is on screen is fetched again. */
 export function useApiMutation<R extends WriteRoute>(
   route: R,
-  { onSuccess, onError = showFailure }: Options<R> = {},
+  { onSuccess, onError }: Options<R> = {},
 ): UseMutationResult<ReplyOf<R>, ApiError, InputOf<R>> {
-  return useMutation<ReplyOf<R>, ApiError, InputOf<R>>({
+  const mutation: UseMutationResult<ReplyOf<R>, ApiError, InputOf<R>> = useMutation<ReplyOf<R>, ApiError, InputOf<R>>({
     mutationFn: (input) => api(route, ...([input] as InputArgs<R>)),
     onSuccess: async (reply, input) => {
       await onSuccess?.(reply, input);
       void refresh();
     },
-    onError: (error, input) => onError(error, input),
+    onError: (error, input) => (onError ? onError(error, input) : showFailure(error, () => mutation.mutate(input))),
   });
+  return mutation;
 }
 
 /** Puts a refusal beside the field that it names. Any other failure is a toast. */

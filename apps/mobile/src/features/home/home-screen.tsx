@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Loaded, useApiQuery, useLiveGroup } from '../../data';
 import { Avatar, Button, EmptyState, IconButton, Screen, Section, Touchable } from '../../ui';
 import { LiveNow } from '../clock';
-import { TournamentRow } from './tournament-row';
+import { TournamentRow } from '../tournaments';
 
 const isLive = ({ status }: TournamentCard): boolean => status === 'running' || status === 'paused';
 const isEntered = ({ myEntry }: TournamentCard): boolean => myEntry !== null && myEntry.state !== 'unregistered';

@@ -1,0 +1,198 @@
+import type { Tournament } from '@poker/contract';
+import { type FloorSummary, formatChips, formatMoney, isClosedAt, ordinal } from '@poker/rules';
+import type { ReactNode } from 'react';
+import { StyleSheet, type TextStyle, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { AlwaysDark, FIXED, FONT, formatTime, Row, Text, type Tone } from '../../ui';
+import { averageStack, Countdown, LevelProgress, TimeToBreak, useLevel, useNow } from '../clock';
+
+export type BoardData = FloorSummary & Pick<Tournament, 'name' | 'currency' | 'blindStructure' | 'anteType'>;
+
+const PRIZES_SHOWN = 9;
+
+/** The board is drawn in hundredths of the widest 16:9 picture that fits, so a phone and a TV look alike. */
+export function useBoardUnit(): { unit: number; isUpright: boolean } {
+  const { width, height } = useWindowDimensions();
+  const isUpright = height > width;
+  return { isUpright, unit: isUpright ? Math.min(width / 58, height / 112) : Math.min(width / 100, height / 54) };
+}
+
+interface WordsProps {
+  size: number;
+  tone?: Tone;
+  weight?: keyof typeof FONT;
+  style?: TextStyle;
+  children: ReactNode;
+}
+
+export function Words({ size, tone, weight = 'semibold', style, children }: WordsProps): ReactNode {
+  const fontSize = size * useBoardUnit().unit;
+  return (
+    <Text
+      tone={tone}
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={[{ fontFamily: FONT[weight], fontSize, lineHeight: fontSize * 1.25 }, style]}
+    >
+      {children}
+    </Text>
+  );
+}
+
+export function Board({ night, footer }: { night: BoardData; footer?: ReactNode }): ReactNode {
+  const { unit, isUpright } = useBoardUnit();
+  const insets = useSafeAreaInsets();
+  const padding = {
+    paddingHorizontal: 3.3 * unit + Math.max(insets.left, insets.right),
+    paddingTop: 2.4 * unit + insets.top,
+    paddingBottom: 2.4 * unit + insets.bottom,
+  };
+  const column = { flex: 1, minWidth: 0 };
+  return (
+    <AlwaysDark value>
+      <View style={[{ flex: 1, gap: unit, backgroundColor: FIXED.onFelt.background }, padding]}>
+        <Glow />
+        <Heading night={night} />
+        {isUpright && <Level night={night} />}
+        <Row style={{ flex: 1, alignItems: 'stretch', gap: 3 * unit }}>
+          <View style={[column, { justifyContent: 'space-evenly' }]}>
+            <Counts night={night} />
+          </View>
+          {!isUpright && <Level night={night} />}
+          <View style={[column, { justifyContent: 'center' }]}>
+            <Prizes night={night} />
+          </View>
+        </Row>
+        {footer}
+      </View>
+    </AlwaysDark>
+  );
+}
+
+function Glow(): ReactNode {
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <RadialGradient id="glow" cx="50%" cy="40%" r="55%">
+            <Stop offset="0" stopColor={FIXED.felt[0]} stopOpacity={0.75} />
+            <Stop offset="1" stopColor={FIXED.felt[0]} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#glow)" />
+      </Svg>
+    </View>
+  );
+}
+
+function Heading({ night }: { night: BoardData }): ReactNode {
+  const status = useNow(
+    (nowMs) => `Entries ${isClosedAt(night.entriesCloseAtMs, nowMs) ? 'closed' : 'open'} · ${formatTime(nowMs)}`,
+  );
+  return (
+    <Row>
+      <Words size={2.3} style={{ flex: 1 }}>
+        {night.name}
+      </Words>
+      <Words size={1.8} tone="muted">
+        {status}
+      </Words>
+    </Row>
+  );
+}
+
+function Level({ night }: { night: BoardData }): ReactNode {
+  const { unit, isUpright } = useBoardUnit();
+  const level = useLevel(night);
+  const blinds = level.blinds ?? 'Break';
+  return (
+    <View
+      style={{
+        width: 50 * unit,
+        flexGrow: Number(isUpright),
+        alignSelf: 'center',
+        alignItems: 'center',
+        justifyContent: 'center',
+      }}
+    >
+      <Words
+        size={2.4}
+        tone={level.note ? 'accent' : 'muted'}
+        style={{ letterSpacing: 0.2 * unit, textTransform: 'uppercase' }}
+      >
+        {[level.blinds && level.name, level.note].filter(Boolean).join(' · ') || ' '}
+      </Words>
+      <Countdown timed={night} size={16.5 * unit} />
+      <LevelProgress timed={night} height={0.6 * unit} />
+      <Words size={Math.min(7.4, 84 / blinds.length)} tone="accent" weight="bold" style={{ marginTop: unit }}>
+        {blinds}
+      </Words>
+      {level.ante && <Words size={2.8}>{level.ante}</Words>}
+      {level.next && (
+        <Words size={2.3} tone="muted" weight="regular" style={{ marginTop: 0.6 * unit }}>
+          Next {level.next}
+        </Words>
+      )}
+    </View>
+  );
+}
+
+function Figure({ label, align, children }: { label: string; align?: 'right'; children: ReactNode }): ReactNode {
+  const size = typeof children === 'string' ? Math.min(3.4, 30 / children.length) : 3.4;
+  return (
+    <View>
+      <Words size={1.4} tone="muted" style={{ textAlign: align, textTransform: 'uppercase', letterSpacing: 0.8 }}>
+        {label}
+      </Words>
+      <Words size={size} weight="bold" style={{ textAlign: align, fontVariant: ['tabular-nums'] }}>
+        {children}
+      </Words>
+    </View>
+  );
+}
+
+function Counts({ night }: { night: BoardData }): ReactNode {
+  const stack = averageStack(night);
+  return (
+    <>
+      <Figure label="Players">{`${night.playersLeft} / ${night.playerCount}`}</Figure>
+      {stack !== null && <Figure label="Average stack">{formatChips(stack)}</Figure>}
+      <Figure label="Entries">{night.entryCount}</Figure>
+      {useLevel(night).hasBreakAhead && (
+        <Figure label="Next break">
+          <TimeToBreak timed={night} />
+        </Figure>
+      )}
+    </>
+  );
+}
+
+function Prizes({ night }: { night: BoardData }): ReactNode {
+  const { unit } = useBoardUnit();
+  const { prizePool, payouts, currency } = night;
+  if (prizePool === 0) return null;
+  return (
+    <>
+      <Figure label={payouts.length > PRIZES_SHOWN ? `Pool · ${payouts.length} paid` : 'Prize pool'} align="right">
+        {formatMoney(prizePool, currency)}
+      </Figure>
+      {payouts.slice(0, PRIZES_SHOWN).map((amount, index) => (
+        <Row
+          key={ordinal(index + 1)}
+          style={{
+            justifyContent: 'space-between',
+            paddingVertical: 0.35 * unit,
+            borderTopWidth: Number(index > 0),
+            borderTopColor: FIXED.onFelt.line,
+          }}
+        >
+          <Words size={1.9} tone="muted" weight="regular">
+            {ordinal(index + 1)}
+          </Words>
+          <Words size={2}>{formatMoney(amount, currency)}</Words>
+        </Row>
+      ))}
+    </>
+  );
+}

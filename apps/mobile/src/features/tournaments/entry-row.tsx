@@ -1,0 +1,50 @@
+import type { Entry, Tournament } from '@poker/contract';
+import { formatMoney, ordinal, plural } from '@poker/rules';
+import type { ReactNode } from 'react';
+import { Avatar, ListItem, Pill, Text, Tile } from '../../ui';
+import { seatOf } from '../clock';
+import { entryBadge } from './standing';
+
+const ORDER: Entry['state'][] = ['checkedIn', 'registered', 'waitlisted', 'eliminated', 'finished'];
+
+/** Those still in, then the queue in order, then those out by place. */
+export function listedEntries({ entries }: Tournament, areEntriesClosed: boolean): Entry[] {
+  const rank = (entry: Entry): number => entry.place ?? entry.waitlistPos ?? 0;
+  return entries
+    .filter((entry) => entryBadge(entry, areEntriesClosed))
+    .sort((a, b) => ORDER.indexOf(a.state) - ORDER.indexOf(b.state) || rank(a) - rank(b));
+}
+
+export function EntryRow({ entry, tournament }: { entry: Entry; tournament: Tournament }): ReactNode {
+  const { currency, me } = tournament;
+  const isMe = entry.playerId === me.playerId;
+  const { place, winnings, bounties, knockouts } = entry;
+  const isResult = entry.state === 'finished' && place !== null;
+  const badge = entry.state === 'waitlisted' || entry.state === 'eliminated' ? entryBadge(entry, false) : null;
+  const details = [
+    seatOf(entry) ?? (entry.state === 'checkedIn' && 'Checked in'),
+    entry.tieSize > 1 && 'Tied',
+    knockouts > 0 && plural(knockouts, 'knockout'),
+    bounties > 0 && `${formatMoney(bounties, currency)} in bounties`,
+  ];
+  const prize = winnings > 0 && (
+    <Text variant="strong" tone="good">
+      {formatMoney(winnings, currency)}
+    </Text>
+  );
+  return (
+    <ListItem
+      title={isMe ? `${entry.name} (you)` : entry.name}
+      tone={isMe ? 'accent' : undefined}
+      detail={details.filter(Boolean).join(' · ')}
+      leading={
+        isResult ? (
+          <Tile figure={ordinal(place)} tone={winnings > 0 ? 'accent' : 'muted'} />
+        ) : (
+          <Avatar name={entry.name} />
+        )
+      }
+      trailing={isResult ? prize : badge && <Pill {...badge} />}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import type { Tournament } from '@poker/contract';
+import { formatMoney, hasRole } from '@poker/rules';
+import { router } from 'expo-router';
+import { ClipboardList, Copy, Layers, Maximize, Pencil, Timer, Trophy } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card, clubTime, formatDayAndTime, List, ListItem, Pill, Row, StatTiles, Text } from '../../ui';
+import { LiveBanner, MySeat, myEntry } from '../clock';
+import { entryBadge, STATUS_BADGES } from './standing';
+import { termsOf } from './terms';
+
+const open = (address: string) => (): void => router.push(address);
+
+/** All of the detail screen above its list of players. */
+export function Overview({ tournament, isClosed }: { tournament: Tournament; isClosed: boolean }): ReactNode {
+  const { status, startsAt, currency, fieldSize, capacity, prizePool, leagueId } = tournament;
+  const isLive = status === 'running' || status === 'paused';
+  const isOver = status === 'finished' || status === 'cancelled';
+  const badge = isOver ? null : entryBadge(myEntry(tournament), isClosed);
+  const there = clubTime(startsAt, tournament.timeZone);
+  const address = `/tournaments/${tournament.id}`;
+  return (
+    <View style={{ gap: 12 }}>
+      <Card style={{ gap: 8 }}>
+        <Row role="status" style={{ flexWrap: 'wrap', gap: 8 }}>
+          <Pill {...STATUS_BADGES[status]} />
+          {isClosed && !isOver && <Pill tone="muted" label="Entries closed" />}
+          {badge && <Pill {...badge} />}
+        </Row>
+        <Text variant="figure">{formatDayAndTime(startsAt)}</Text>
+        {there && <Text tone="muted">{there}</Text>}
+      </Card>
+      {isLive ? <LiveBanner tournament={tournament} /> : <MySeat tournament={tournament} />}
+      <StatTiles
+        stats={{
+          'Buy-in': tournament.buyIn > 0 ? formatMoney(tournament.buyIn, currency) : 'Free',
+          Players: isClosed ? String(tournament.playerCount) : `${fieldSize} of ${capacity}`,
+          'Prize pool': prizePool > 0 && status !== 'cancelled' ? formatMoney(prizePool, currency) : null,
+        }}
+      />
+      <List>
+        {!isOver && <ListItem role="link" icon={Timer} title="Live clock" onPress={open(`${address}/clock`)} />}
+        {!isOver && <ListItem role="link" icon={Maximize} title="Display" onPress={open(`${address}/display`)} />}
+        <ListItem role="link" icon={Layers} title="Blind structure" onPress={open(`${address}/structure`)} />
+        {leagueId && <ListItem role="link" icon={Trophy} title="League table" onPress={open(`/leagues/${leagueId}`)} />}
+      </List>
+      {hasRole(tournament.me.role, 'staff') && (
+        <List>
+          <ListItem
+            role="link"
+            icon={ClipboardList}
+            tone="accent"
+            title={isOver ? 'Cash-up and log' : 'Run tournament'}
+            onPress={open(`${address}/run`)}
+          />
+          <ListItem role="link" icon={Pencil} title="Edit" onPress={open(`${address}/edit`)} />
+          <ListItem
+            role="link"
+            icon={Copy}
+            title="Copy to a new date"
+            onPress={open(`/clubs/${tournament.clubId}/new-tournament?copy=${tournament.id}`)}
+          />
+        </List>
+      )}
+      {!isOver && (
+        <Card style={{ gap: 8 }}>
+          {termsOf(tournament).map(([label, text]) => (
+            <Row key={label} style={{ justifyContent: 'space-between', alignItems: 'baseline' }}>
+              <Text tone="muted">{label}</Text>
+              <Text variant="strong" style={{ flex: 1, textAlign: 'right' }}>
+                {text}
+              </Text>
+            </Row>
+          ))}
+        </Card>
+      )}
+    </View>
+  );
+}

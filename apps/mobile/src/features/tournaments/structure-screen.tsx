@@ -1,0 +1,51 @@
+import type { Tournament } from '@poker/contract';
+import { formatAnte, formatBlinds, levelNumber, sum } from '@poker/rules';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Loaded } from '../../data';
+import { formatMinutes, List, ListItem, Pill, Screen, Text, Tile } from '../../ui';
+import { useClock } from '../clock';
+import { useFloorView } from '../floor';
+
+export function StructureScreen(): ReactNode {
+  const { tournamentId } = useLocalSearchParams<{ tournamentId: string }>();
+  const query = useFloorView(tournamentId);
+  return (
+    <Screen title="Blind structure" subtitle={query.data?.name} parent={`/tournaments/${tournamentId}`}>
+      <Loaded query={query}>{(tournament) => <Levels tournament={tournament} />}</Loaded>
+    </Screen>
+  );
+}
+
+function Levels({ tournament }: { tournament: Tournament }): ReactNode {
+  const { blindStructure, anteType, status, closingLevel } = tournament;
+  const current = useClock(tournament, ({ index }) => (status === 'running' || status === 'paused' ? index : null));
+  return (
+    <List>
+      {blindStructure.map((level, index) => {
+        const number = levelNumber(blindStructure, index);
+        const minutesIn = sum(blindStructure.slice(0, index).map(({ minutes }) => minutes));
+        const details = [
+          `${level.minutes} min`,
+          formatAnte(level, anteType),
+          number !== null && number === closingLevel && 'Last for entries',
+        ];
+        const start = (
+          <Text variant="caption" tone="muted">
+            {minutesIn === 0 ? 'Start' : formatMinutes(minutesIn)}
+          </Text>
+        );
+        return (
+          <ListItem
+            key={minutesIn}
+            leading={<Tile figure={String(number ?? '–')} tone={index === current ? 'accent' : 'muted'} />}
+            title={level.isBreak ? 'Break' : formatBlinds(level)}
+            tone={level.isBreak ? 'info' : undefined}
+            detail={details.filter(Boolean).join(' · ')}
+            trailing={index === current ? <Pill tone="accent" label="Now" /> : start}
+          />
+        );
+      })}
+    </List>
+  );
+}

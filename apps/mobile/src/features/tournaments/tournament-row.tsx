@@ -1,0 +1,47 @@
+import type { TournamentCard } from '@poker/contract';
+import { formatMoney, isClosedAt, plural } from '@poker/rules';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card, clubTime, formatDay, formatTime, formatWeekday, Pill, Text, Tile, Touchable } from '../../ui';
+import { useNow } from '../clock';
+import { RegisterButton } from './register-button';
+import { entryBadge, STATUS_BADGES } from './standing';
+
+const WEEK_MS = 7 * 24 * 3_600_000;
+
+export function TournamentRow({ card }: { card: TournamentCard }): ReactNode {
+  const { startsAt, status } = card;
+  const isClosed = useNow((nowMs) => isClosedAt(card.entriesCloseAtMs, nowMs));
+  const badge = status === 'cancelled' ? null : entryBadge(card.myEntry, isClosed);
+  const isThisWeek = Math.abs(Date.parse(startsAt) - Date.now()) < WEEK_MS;
+  const field = card.slotsTaken < card.capacity ? `${card.slotsTaken} of ${card.capacity}` : `Full (${card.capacity})`;
+  const facts = [
+    isThisWeek ? formatTime(startsAt) : `${formatDay(startsAt)}, ${formatTime(startsAt)}`,
+    clubTime(startsAt, card.timeZone),
+    card.buyIn > 0 ? formatMoney(card.buyIn, card.currency) : 'Free',
+    isClosed ? plural(card.fieldSize, 'player') : field,
+  ];
+  return (
+    <Card style={{ flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' }}>
+      <Touchable
+        role="link"
+        onPress={() => router.push(`/tournaments/${card.id}`)}
+        style={{ flex: 1, minWidth: 160, flexDirection: 'row', alignItems: 'center', gap: 12 }}
+      >
+        <Tile caption={formatWeekday(startsAt)} figure={String(new Date(startsAt).getDate())} />
+        <View style={{ flex: 1, gap: 2 }}>
+          <Text variant="strong">{card.name}</Text>
+          <Text variant="caption" tone="muted">
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+      </Touchable>
+      {badge || isClosed ? (
+        <Pill {...(badge ?? STATUS_BADGES[status])} />
+      ) : (
+        <RegisterButton tournament={card} isEntered={false} />
+      )}
+    </Card>
+  );
+}
