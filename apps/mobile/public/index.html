@@ -1,0 +1,34 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="dark light" />
+    <title>Poker Companion</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      #root {
+        display: flex;
+      }
+      /* The app's own background, so that nothing flashes before the script runs. */
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: #0b1512;
+      }
+      @media (prefers-color-scheme: light) {
+        body {
+          background: #f3f5f0;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Poker Companion needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
