@@ -8,9 +8,9 @@ const forPlatform = (platform) => {
     resolver: 'react-native-worklets/jest/resolver',
     // These ship untranspiled modules, as Expo's own packages do.
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(gifted-charts-core|@shopify/flash-list|'),
+      pattern.replace('(?!(', '(?!(lucide-react-native|gifted-charts-core|@shopify/flash-list|'),
     ),
-    moduleNameMapper: { '^lucide-react-native$': require.resolve('lucide-react-native') },
+    transform: { '\\.mjs$': 'babel-jest' },
   };
 };
 
