@@ -21,7 +21,9 @@ export const floorSettings = z.object({
   fee: money,
   bounty: money,
   guarantee: money,
-  payoutPercents: listOf(z.number(), LIMITS.paidPlaces),
+  payoutPercents: listOf(z.number(), LIMITS.paidPlaces)
+    .nullable()
+    .describe('Null chooses them by the size of the field'),
   payoutUnit: money.min(1),
   rebuy: offer.extend({ isReEntry: z.boolean().default(false) }).nullable(),
   addOn: offer.nullable(),

@@ -1,3 +1,4 @@
 export * from './clock';
+export * from './generator';
 export * from './presets';
 export * from './structure';

@@ -2,7 +2,6 @@ import type { BlindLevel } from './structure';
 
 export interface StructurePreset {
   name: string;
-  description: string;
   startingChips: number;
   blindStructure: BlindLevel[];
 }
@@ -32,19 +31,16 @@ function ladder(bigBlinds: number[], minutes: number, breakEvery: number, firstA
 export const STRUCTURE_PRESETS: readonly [StructurePreset, ...StructurePreset[]] = [
   {
     name: 'Standard',
-    description: '20-minute levels, about 4 hours',
     startingChips: 10_000,
     blindStructure: ladder(BIG_BLINDS.slice(1, 21), 20, 4, 5),
   },
   {
     name: 'Turbo',
-    description: '10-minute levels, about 2 hours',
     startingChips: 5_000,
     blindStructure: ladder(BIG_BLINDS.slice(0, 18), 10, 6, 7),
   },
   {
     name: 'Deepstack',
-    description: '25-minute levels, about 7 hours',
     startingChips: 20_000,
     blindStructure: ladder(BIG_BLINDS.slice(1), 25, 4, 4),
   },

@@ -1,20 +1,15 @@
 import { msUntilLevel, readClock } from '../clock/clock';
+import { likelyLastLevel } from '../clock/generator';
 import type { PlayerId } from './actions';
 import type { Floor } from './floor';
 import { type FloorEntry, floorEntries } from './summary';
-
-/** A rule of thumb: play ends at about the level where this many big blinds are left in the whole tournament. */
-const BIG_BLINDS_AT_THE_END = 20;
 
 /** Null if the chips are not known, or the blinds never get that high. */
 export function estimatedFinishMs(floor: Floor, nowMs: number): number | null {
   const { blindStructure } = floor.settings;
   if (floor.ending || floor.taken.chips === 0 || floor.playersLeft < 2) return null;
   const reading = readClock(floor.clock, blindStructure, nowMs);
-  const last = blindStructure.findIndex(
-    ({ isBreak, bigBlind }, index) =>
-      index >= reading.index && !isBreak && bigBlind * BIG_BLINDS_AT_THE_END >= floor.taken.chips,
-  );
+  const last = likelyLastLevel(blindStructure, floor.taken.chips, reading.index);
   return last < 0 ? null : nowMs + msUntilLevel(reading, blindStructure, last + 1);
 }
 

@@ -1,6 +1,7 @@
 import { sum } from '../lists';
 import { splitEvenly } from '../money/allocate';
 import type { Money } from '../money/currency';
+import { percentsForField } from '../money/payout-table';
 import { payouts } from '../money/payouts';
 import type { PlayerId } from './actions';
 import type { Floor, FloorPlayer } from './floor';
@@ -15,7 +16,8 @@ export interface Placing {
 export const prizePool = (floor: Floor): Money => Math.max(floor.taken.pool, floor.settings.guarantee);
 
 export function payoutsOf(floor: Floor): Money[] {
-  const { payoutPercents, payoutUnit } = floor.settings;
+  const { payoutUnit } = floor.settings;
+  const payoutPercents = floor.settings.payoutPercents ?? percentsForField(floor.entryCount);
   // Until somebody checks in, show the advertised table, so that a guarantee is not hidden.
   return payouts(prizePool(floor), payoutPercents, floor.players.size || payoutPercents.length, payoutUnit);
 }

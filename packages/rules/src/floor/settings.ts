@@ -20,7 +20,8 @@ export interface FloorSettings {
   fee: Money;
   bounty: Money;
   guarantee: Money;
-  payoutPercents: number[];
+  /** Null chooses them by the number of entries. */
+  payoutPercents: number[] | null;
   payoutUnit: Money;
   rebuy: (Offer & { isReEntry: boolean }) | null;
   addOn: Offer | null;
@@ -41,7 +42,7 @@ export function settingsProblems(settings: FloorSettings): SettingsProblem[] {
   const lacksClosingLevel = closingLevel !== null && indexOfLevel(blindStructure, closingLevel) === null;
   const checks: [keyof FloorSettings, string | null | false][] = [
     ['blindStructure', structureProblem(blindStructure)],
-    ['payoutPercents', payoutPercentsProblem(settings.payoutPercents)],
+    ['payoutPercents', settings.payoutPercents && payoutPercentsProblem(settings.payoutPercents)],
     ['buyIn', fee + bounty > buyIn && 'The buy-in must cover the fee and the bounty.'],
     ['rebuy', rebuy !== null && rebuyCosts > rebuy.price && 'The price of coming back must cover its fee and bounty.'],
     ['closingLevel', lacksClosingLevel && `The structure has no level ${closingLevel} to close entries after.`],

@@ -2,4 +2,5 @@ export * from './allocate';
 export * from './currency';
 export * from './deals';
 export { ICM_MAX_PLAYERS, icmEquities } from './icm';
+export * from './payout-table';
 export * from './payouts';

@@ -1,0 +1,42 @@
+import { countFromOne } from '../lists';
+import { allocate } from './allocate';
+import { fromWholeUnits, type Money } from './currency';
+
+const SMALL_FIELDS: [upToEntries: number, percents: number[]][] = [
+  [4, [100]],
+  [8, [65, 35]],
+  [15, [50, 30, 20]],
+  [24, [45, 27, 17, 11]],
+  [35, [38, 25, 17, 12, 8]],
+];
+const ENTRIES_PER_PRIZE = 7.5;
+/** Each prize is first prize divided by its place to this power. */
+const STEEPNESS = 0.85;
+
+/** Pays about one entry in seven or eight, in tenths of a percent. */
+export function percentsForField(entries: number): number[] {
+  const small = SMALL_FIELDS.find(([upTo]) => entries <= upTo);
+  if (small) return small[1];
+  const places = countFromOne(Math.max(6, Math.round(entries / ENTRIES_PER_PRIZE)));
+  return allocate(
+    1000,
+    places.map((place) => Math.round(1e6 / place ** STEEPNESS)),
+  ).map((tenths) => tenths / 10);
+}
+
+/** What prizes could sensibly be rounded to for this buy-in: exact first, then notes, none above the buy-in. */
+export function payoutUnitsFor(buyIn: Money, currency: string): Money[] {
+  const notes = countFromOne(9).flatMap((digits) =>
+    [1, 5].map((note) => fromWholeUnits(note * 10 ** (digits - 1), currency)),
+  );
+  return [...new Set([1, ...notes.filter((note) => note <= buyIn).slice(-3)])];
+}
+
+/** The largest note that is at most a quarter of the buy-in. */
+export function usualPayoutUnit(buyIn: Money, currency: string): Money {
+  return (
+    payoutUnitsFor(buyIn, currency)
+      .filter((unit) => unit * 4 <= buyIn)
+      .at(-1) ?? 1
+  );
+}
