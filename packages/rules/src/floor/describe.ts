@@ -2,7 +2,7 @@ import { levelName } from '../clock/structure';
 import { LIMITS } from '../limits';
 import { formatMoney } from '../money/currency';
 import { formatChips, formatCountdown, formatSeat, listNames, plural } from '../wording';
-import type { Action, Deal, PlayerId, Purchase } from './actions';
+import type { Action, ActionRequest, Deal, PlayerId, Purchase, PurchaseRequest } from './actions';
 import type { Refusal } from './refusal';
 import type { FloorSettings } from './settings';
 
@@ -12,7 +12,7 @@ export interface Vocabulary {
   settings: FloorSettings;
 }
 
-export function describeAction(action: Action, vocabulary: Vocabulary): string {
+export function describeAction(action: Action | ActionRequest, vocabulary: Vocabulary): string {
   const { nameOf, settings } = vocabulary;
   switch (action.type) {
     case 'checkIn':
@@ -58,14 +58,16 @@ const PLAIN_ACTIONS = {
   undo: 'An earlier line undone',
 };
 
-function describePurchase({ type, playerId, payment }: Purchase, { nameOf, settings }: Vocabulary): string {
+function describePurchase(purchase: Purchase | PurchaseRequest, { nameOf, settings }: Vocabulary): string {
   const verbs = {
     checkIn: 'checked in',
     rebuy: settings.rebuy?.isReEntry ? 're-entered' : 'rebought',
     addOn: 'added on',
   };
-  const price = payment.amount > 0 ? `for ${formatMoney(payment.amount, settings.currency)}` : 'for free';
-  return `${nameOf(playerId)} ${verbs[type]} ${price}`;
+  const deed = `${nameOf(purchase.playerId)} ${verbs[purchase.type]}`;
+  const amount = 'payment' in purchase ? purchase.payment.amount : purchase.amount;
+  if (amount === undefined) return deed;
+  return `${deed} for ${amount > 0 ? formatMoney(amount, settings.currency) : 'free'}`;
 }
 
 function describeDeal({ shares, playFor }: Deal, { nameOf, settings: { currency } }: Vocabulary): string {

@@ -13,7 +13,7 @@ export {
 } from './floor';
 export { floorBefore, foldLog, type Ledger, standingActions, undoneActions } from './fold';
 export * from './outlook';
-export { purchaseRefusal } from './purchases';
+export { listPrice, purchaseRefusal } from './purchases';
 export * from './record';
 export type { Refusal } from './refusal';
 export * from './settings';

@@ -11,7 +11,7 @@ export function completePurchase(floor: Floor, request: PurchaseRequest, random:
   return { type: request.type, playerId: request.playerId, payment: paymentFor(floor, request), ...(seat && { seat }) };
 }
 
-function listPrice(floor: Floor, { type, playerId }: PurchaseRequest): Omit<Payment, 'pool'> {
+export function listPrice(floor: Floor, { type, playerId }: PurchaseRequest): Omit<Payment, 'pool'> {
   const { buyIn, fee, bounty, startingChips, rebuy, addOn } = floor.settings;
   if (type === 'checkIn') return { amount: buyIn, fee, bounty, chips: startingChips };
   if (type === 'addOn') return { amount: addOn?.price ?? 0, fee: 0, bounty: 0, chips: addOn?.chips ?? 0 };

@@ -1,7 +1,7 @@
 import type { Guest } from '@poker/client';
 import type { ActionRequest } from '@poker/rules';
 import { createContext, type ReactNode, use, useState } from 'react';
-import { Sheet } from '../../ui/sheet';
+import { Sheet } from '../../ui';
 import { type Desk, showProblem } from './desk';
 
 interface OpenDesk extends Desk {

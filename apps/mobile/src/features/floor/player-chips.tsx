@@ -1,9 +1,7 @@
 import { type Floor, playersStillIn } from '@poker/rules';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { Button, Text } from '../../ui';
-import { Chip, Chips } from '../../ui/choices';
-import { SearchField } from '../../ui/search-field';
+import { Button, Chip, Chips, SearchField, Text } from '../../ui';
 import { useDesk } from './desk-context';
 import { compareNames, matches } from './search';
 

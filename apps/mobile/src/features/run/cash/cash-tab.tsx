@@ -1,0 +1,92 @@
+import { type Account, type CashUp, cashUp, type Money, sum } from '@poker/rules';
+import { Handshake } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, Card, ListItem, Pill, Row, Text } from '../../../ui';
+import { compareNames, useDesk } from '../../floor';
+import { RowButton } from '../row-button';
+import { TabList, type TabProps } from '../tab-list';
+import { DealSheet } from './deal-sheet';
+
+const LABELS: Record<keyof (CashUp['moneyIn'] & CashUp['moneyOut']), string> = {
+  taken: 'Paid by players',
+  overlay: 'Added to meet the guarantee',
+  prizes: 'Prizes won',
+  prizesLeft: 'Prizes still to win',
+  bounties: 'Bounties won',
+  bountiesLeft: 'Bounties still to win',
+  unclaimed: 'Bounties with no winner named',
+  fees: 'Fees',
+  refunds: 'Refunds',
+};
+
+export function CashTab({ top }: TabProps): ReactNode {
+  const { floor, nameOf, open } = useDesk();
+  const { moneyIn, moneyOut, accounts } = cashUp(floor);
+  const inOrder = [...accounts].sort((a, b) => b.due - a.due || compareNames(nameOf(a.playerId), nameOf(b.playerId)));
+  const isBalanced = sum(Object.values(moneyIn)) === sum(Object.values(moneyOut));
+  return (
+    <TabList
+      header={
+        <>
+          {top}
+          <Card>
+            <Side title="Money in" amounts={moneyIn} />
+            <Side title="Money out" amounts={moneyOut} />
+            <Row>
+              <Pill tone={isBalanced ? 'good' : 'bad'} label={isBalanced ? 'In equals out' : 'In and out differ'} />
+            </Row>
+          </Card>
+          {!floor.ending && floor.playersLeft > 1 && (
+            <Button label="Deals" icon={Handshake} onPress={() => open('Deals', <DealSheet />)} />
+          )}
+        </>
+      }
+      groups={[
+        { title: 'To pay', items: inOrder.filter(({ owed }) => owed !== 0) },
+        { title: 'Nothing owed', items: inOrder.filter(({ owed }) => owed === 0) },
+      ]}
+      keyOf={({ playerId }) => playerId}
+      renderItem={(account) => <AccountRow account={account} />}
+    />
+  );
+}
+
+function Side({ title, amounts }: { title: string; amounts: Record<string, Money> }): ReactNode {
+  const { money } = useDesk();
+  return (
+    <View role="group" aria-label={title} style={{ gap: 2 }}>
+      <Row style={{ justifyContent: 'space-between' }}>
+        <Text variant="strong">{title}</Text>
+        <Text variant="figure">{money(sum(Object.values(amounts)))}</Text>
+      </Row>
+      {Object.entries(amounts).map(
+        ([key, amount]) =>
+          amount > 0 && (
+            <Row key={key}>
+              <Text tone="muted" style={{ flex: 1 }}>
+                {LABELS[key as keyof typeof LABELS]}
+              </Text>
+              <Text tone="muted">{money(amount)}</Text>
+            </Row>
+          ),
+      )}
+    </View>
+  );
+}
+
+function AccountRow({ account: { playerId, spent, due, paidOut, owed } }: { account: Account }): ReactNode {
+  const { nameOf, money, act } = useDesk();
+  const name = nameOf(playerId);
+  const debt = owed > 0 ? `is owed ${money(owed)}` : `was overpaid ${money(-owed)}`;
+  const settle = () => act({ type: 'markPaid', playerId, total: due });
+  return (
+    <ListItem
+      title={owed === 0 ? name : `${name} ${debt}`}
+      detail={`Paid in ${money(spent)}${paidOut > 0 ? ` · Received ${money(paidOut)}` : ''}`}
+      trailing={
+        owed !== 0 && <RowButton label={owed > 0 ? 'Mark paid' : 'Mark returned'} subject={name} onPress={settle} />
+      }
+    />
+  );
+}

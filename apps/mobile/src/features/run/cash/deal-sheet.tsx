@@ -1,0 +1,127 @@
+import {
+  type Deal,
+  formatChips,
+  fromWholeUnits,
+  ICM_MAX_PLAYERS,
+  type Knockout,
+  mostToPlayFor,
+  sum,
+} from '@poker/rules';
+import { TriangleAlert } from 'lucide-react-native';
+import { type ReactNode, useState } from 'react';
+import { Button, Chip, Chips, FormError, Notice, Text } from '../../../ui';
+import { moneyAsTyped, NumberRow, readChips, readMoney, useDesk } from '../../floor';
+import { DealTable } from './deal-table';
+import { type DealDraft, type DealOptions, type Method, unshared, useDealOptions } from './use-deal';
+
+export function DealSheet(): ReactNode {
+  const { playersLeft } = useDesk().floor;
+  if (playersLeft <= ICM_MAX_PLAYERS) return <DealForm />;
+  return <Text tone="muted">Deals open when {ICM_MAX_PLAYERS} or fewer players are left.</Text>;
+}
+
+function DealForm(): ReactNode {
+  const { floor, settings, nameOf, money, act } = useDesk();
+  const { currency, payoutUnit } = settings;
+  const [draft, setDraft] = useState<DealDraft>({ stacks: {}, custom: {}, playFor: '', unit: payoutUnit });
+  const [method, setMethod] = useState<Method>('ICM');
+  const options = useDealOptions(draft);
+  const { playerIds, stacks, prizes, playFor } = options;
+  const shares = options.shares[method];
+  const gap = shares ? unshared(options, shares) : 0;
+  const deal = gap === 0 && !options.isBehind ? dealOf(options, shares) : null;
+  const lastHand = playFor === 0 ? finishByChips(options) : null;
+  const units = new Set([payoutUnit, ...[1, 5, 10].map((note) => fromWholeUnits(note, currency))]);
+
+  function choose(next: Method): void {
+    setMethod(next);
+    if (next !== 'Custom' || !shares || Object.keys(draft.custom).length > 0) return;
+    const custom = playerIds.map((id, index) => [id, moneyAsTyped(shares[index] ?? 0, currency)]);
+    setDraft({ ...draft, custom: Object.fromEntries(custom) });
+  }
+
+  return (
+    <>
+      <Text tone="muted">{money(sum(prizes))} is left to pay. A deal closes entries.</Text>
+      {playerIds.map((id) => (
+        <NumberRow
+          key={id}
+          kind="chips"
+          label={nameOf(id)}
+          name={`${nameOf(id)}’s stack`}
+          value={draft.stacks[id] ?? ''}
+          error={Boolean(draft.stacks[id]) && !readChips(draft.stacks[id] ?? '') && 'Type a whole number of chips.'}
+          onChange={(text) => setDraft({ ...draft, stacks: { ...draft.stacks, [id]: text } })}
+        />
+      ))}
+      {stacks && floor.taken.chips > 0 && sum(stacks) !== floor.taken.chips && (
+        <Text variant="caption" tone="muted">
+          These total {formatChips(sum(stacks))}, and {formatChips(floor.taken.chips)} are in play.
+        </Text>
+      )}
+      <NumberRow
+        kind="money"
+        label="Left to play for"
+        value={draft.playFor}
+        error={playFor === null && `Type an amount up to ${money(mostToPlayFor(prizes))}.`}
+        onChange={(text) => setDraft({ ...draft, playFor: text })}
+      />
+      <Chips label="Round to">
+        {[...units].map((unit) => (
+          <Chip
+            key={unit}
+            label={money(unit)}
+            isChosen={unit === draft.unit}
+            onPress={() => setDraft({ ...draft, unit })}
+          />
+        ))}
+      </Chips>
+      <DealTable options={options} method={method} onChoose={choose} />
+      {method === 'Custom' &&
+        playerIds.map((id) => (
+          <NumberRow
+            key={id}
+            kind="money"
+            label={`${nameOf(id)} gets`}
+            value={draft.custom[id] ?? ''}
+            error={readMoney(draft.custom[id]?.trim() || '0', currency) === null && 'Type an amount.'}
+            onChange={(text) => setDraft({ ...draft, custom: { ...draft.custom, [id]: text } })}
+          />
+        ))}
+      {gap !== 0 && (
+        <FormError message={gap > 0 ? `${money(gap)} is still to share.` : `That is ${money(-gap)} too much.`} />
+      )}
+      {shares?.some((share) => share + (playFor ?? 0) > (prizes[0] ?? 0)) && (
+        <Notice icon={TriangleAlert} tone="accent">
+          This can pay someone more than the first prize of {money(prizes[0] ?? 0)}.
+        </Notice>
+      )}
+      <Button label="Record deal and play on" variant="primary" disabled={!deal} onPress={() => deal && act(deal)} />
+      {lastHand && (
+        <Button
+          label="Record deal and finish by chips"
+          disabled={!deal}
+          onPress={() => deal && act([deal, lastHand])}
+        />
+      )}
+    </>
+  );
+}
+
+function dealOf({ playerIds, playFor }: DealOptions, amounts: number[] | null): Deal | null {
+  if (!amounts || playFor === null) return null;
+  return {
+    type: 'deal',
+    playFor,
+    shares: playerIds.map((playerId, index) => ({ playerId, amount: amounts[index] ?? 0 })),
+  };
+}
+
+/** Everyone but the chip leader goes out as if on one hand at one table, which ranks them by stack. */
+function finishByChips({ playerIds, stacks }: DealOptions): Knockout | null {
+  if (!stacks) return null;
+  const isBehind = (_: unknown, index: number): boolean => (stacks[index] ?? 0) < Math.max(...stacks);
+  const out = playerIds.filter(isBehind);
+  if (out.length !== playerIds.length - 1) return null;
+  return { type: 'eliminate', playerIds: out, stacks: stacks.filter(isBehind), tableNos: out.map(() => 1) };
+}

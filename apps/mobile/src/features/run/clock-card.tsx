@@ -1,0 +1,85 @@
+import { estimatedFinishMs, formatCountdown, listNames } from '@poker/rules';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card, formatTime, Row, Text, TOUCH_SIZE, Touchable } from '../../ui';
+import { useClock, useLevel, useNow } from '../clock';
+import { ClockControls, useDesk } from '../floor';
+
+export function ClockCard(): ReactNode {
+  const { tournament, floor } = useDesk();
+  const level = useLevel(tournament);
+  if (floor.ending) return <Ending />;
+  return (
+    <Card style={{ gap: 8, paddingTop: 12, paddingBottom: 0 }}>
+      <Row style={{ flexWrap: 'wrap', rowGap: 0 }}>
+        <TimeLeft />
+        <View style={{ flexGrow: 1, alignItems: 'flex-end', gap: 2 }}>
+          <Text variant="label" tone="muted">
+            {level.name} · {tournament.playersLeft} left
+          </Text>
+          <Text variant="heading">{level.blinds ?? `Next ${level.next ?? 'none'}`}</Text>
+        </View>
+      </Row>
+      <ClockControls />
+      <Row style={{ gap: 4, marginTop: -6 }}>
+        <Nudge label="−1 min" name="Take a minute off" seconds={-60} />
+        <Outlook note={level.note} />
+        <Nudge label="+1 min" name="Add a minute" seconds={60} />
+      </Row>
+    </Card>
+  );
+}
+
+function TimeLeft(): ReactNode {
+  const time = useClock(useDesk().tournament, ({ remainingMs }) => formatCountdown(remainingMs));
+  return (
+    <Text role="timer" variant="clock" style={{ fontSize: 42 }}>
+      {time}
+    </Text>
+  );
+}
+
+const FIVE_MINUTES = 300_000;
+
+function Outlook({ note }: { note: string | null }): ReactNode {
+  const { floor } = useDesk();
+  const finishMs = useNow((nowMs) => Math.round((estimatedFinishMs(floor, nowMs) ?? 0) / FIVE_MINUTES) * FIVE_MINUTES);
+  return (
+    <Text variant="caption" tone="muted" style={{ flex: 1, textAlign: 'center' }}>
+      {note ?? (finishMs ? `Ends about ${formatTime(finishMs)}` : '')}
+    </Text>
+  );
+}
+
+function Nudge({ label, name, seconds }: { label: string; name: string; seconds: number }): ReactNode {
+  const { act } = useDesk();
+  return (
+    <Touchable
+      aria-label={name}
+      onPress={() => act({ type: 'adjustClock', seconds })}
+      style={{ minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, justifyContent: 'center' }}
+    >
+      <Text variant="strong" tone="muted" style={{ fontSize: 13 }}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+function Ending(): ReactNode {
+  const { tournament, money } = useDesk();
+  const winners = tournament.entries.filter(({ place }) => place === 1).map(({ name }) => name);
+  const isFinished = tournament.status === 'finished';
+  return (
+    <Card style={{ gap: 4 }}>
+      <Text variant="label" tone="accent">
+        {isFinished ? 'Finished' : 'Cancelled'}
+      </Text>
+      <Text variant="figure">{isFinished ? `${listNames(winners)} wins` : 'No results or points'}</Text>
+      <Text variant="caption" tone="muted">
+        {isFinished && `${tournament.playerCount} players, ${money(tournament.prizePool)} in prizes. `}
+        Pay out under Cash, and correct anything under Log.
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,93 @@
+import { areEntriesOpen, holdsSlot, listPrice, type PurchaseRequest, purchaseRefusal } from '@poker/rules';
+import { Armchair, Lock, LockOpen, UserMinus, UserX } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { serverNow, useApiMutation, useIsOnline } from '../../../data';
+import { Button, ListItem, Row, Text } from '../../../ui';
+import { useDesk, useKnockOut } from '../../floor';
+import { SeatPlayer } from '../tables/seat-form';
+import { PaymentForm, purchaseLabel } from './payment-form';
+
+export function useOpenPlayer(): (playerId: string) => void {
+  const { open, nameOf } = useDesk();
+  return (playerId) => open(nameOf(playerId), <PlayerSheet playerId={playerId} />);
+}
+
+function PlayerSheet({ playerId }: { playerId: string }): ReactNode {
+  const { floor, tournament, nameOf, money, act, open } = useDesk();
+  const knockOut = useKnockOut();
+  const player = floor.players.get(playerId);
+  const state = tournament.entries.find((entry) => entry.playerId === playerId)?.state;
+  const offers = (['checkIn', 'rebuy', 'addOn'] as const)
+    .map((type) => ({ type, playerId }))
+    .filter((request) => !purchaseRefusal(floor, request, serverNow()));
+
+  return (
+    <>
+      {player && <Text tone="muted">Has paid {money(player.spent)}.</Text>}
+      {offers.map((request) => (
+        <Offer key={request.type} request={request} />
+      ))}
+      {state === 'checkedIn' && !floor.ending && (
+        <View>
+          <ListItem
+            icon={Armchair}
+            title="Choose a seat"
+            onPress={() => open(`Seat ${nameOf(playerId)}`, <SeatPlayer playerId={playerId} />)}
+          />
+          {player?.seat && (
+            <ListItem
+              icon={player.isSeatLocked ? LockOpen : Lock}
+              title={player.isSeatLocked ? 'Unlock seat' : 'Lock seat'}
+              detail="Draws and balancing leave a locked seat alone."
+              onPress={() => act({ type: 'lockSeat', playerId, isLocked: !player.isSeatLocked })}
+            />
+          )}
+          <ListItem icon={UserX} tone="bad" title="Out" onPress={() => knockOut(playerId)} />
+        </View>
+      )}
+      {player?.exit && holdsSlot(floor, player) && areEntriesOpen(floor, serverNow()) && (
+        <ListItem
+          icon={UserMinus}
+          title="Not coming back"
+          detail="Frees their place for the waitlist."
+          onPress={() => act({ type: 'release', playerId })}
+        />
+      )}
+      {(state === 'registered' || state === 'waitlisted') && <TakeOffTheList playerId={playerId} />}
+    </>
+  );
+}
+
+function Offer({ request }: { request: PurchaseRequest }): ReactNode {
+  const { floor, nameOf, money, act, open } = useDesk();
+  const label = purchaseLabel(request.type, floor);
+  const { amount } = listPrice(floor, request);
+  const another = () =>
+    open(`${label}: ${nameOf(request.playerId)}`, <AnotherAmount initial={{ ...request, amount }} />);
+  return (
+    <Row style={{ gap: 8, flexWrap: 'wrap' }}>
+      <View style={{ flexGrow: 1 }}>
+        <Button label={`${label} · ${money(amount)}`} variant="primary" onPress={() => act(request)} />
+      </View>
+      <Button label="Another amount" onPress={another} />
+    </Row>
+  );
+}
+
+function AnotherAmount({ initial }: { initial: PurchaseRequest & { amount: number } }): ReactNode {
+  const { floor, act } = useDesk();
+  return <PaymentForm initial={initial} submitLabel={purchaseLabel(initial.type, floor)} onSubmit={act} />;
+}
+
+/** Registration is not in the log, so this alone needs a connection. */
+function TakeOffTheList({ playerId }: { playerId: string }): ReactNode {
+  const { tournament, close } = useDesk();
+  const { mutate } = useApiMutation('DELETE /tournaments/:tournamentId/entries/:playerId');
+  const isOnline = useIsOnline();
+  function remove(): void {
+    mutate({ tournamentId: tournament.id, playerId });
+    close();
+  }
+  return <Button label="Take off the list" icon={UserMinus} variant="danger" disabled={!isOnline} onPress={remove} />;
+}

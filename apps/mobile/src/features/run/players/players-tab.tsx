@@ -1,0 +1,102 @@
+import type { Entry } from '@poker/contract';
+import { areEntriesOpen, LIMITS } from '@poker/rules';
+import { UserPlus, Users } from 'lucide-react-native';
+import { type ReactNode, useState } from 'react';
+import { newId } from '../../../data';
+import { Button, EmptyState, SearchField, Text } from '../../../ui';
+import { useNow } from '../../clock';
+import { compareNames, matches, type Person, plainName, useDesk } from '../../floor';
+import { RowButton } from '../row-button';
+import { type Group, TabList, type TabProps } from '../tab-list';
+import { PlayerRow } from './player-row';
+
+type Listed = Person & { entry: Entry | undefined };
+
+export function PlayersTab({ top }: TabProps): ReactNode {
+  const { tournament, floor, people, act } = useDesk();
+  const [search, setSearch] = useState('');
+  const isOpen = useNow((nowMs) => areEntriesOpen(floor, nowMs));
+  const name = search.replace(/\s+/g, ' ').trim();
+
+  const entries = new Map(tournament.entries.map((entry) => [entry.playerId, entry]));
+  const found = [...people.values()]
+    .filter((person) => matches(person.name, name))
+    .sort((a, b) => compareNames(a.name, b.name))
+    .map((person) => ({ ...person, entry: entries.get(person.id) }));
+  const inState = (...states: Entry['state'][]): Listed[] =>
+    found.filter(({ entry }) => states.includes(entry?.state ?? 'unregistered'));
+
+  const registered = inState('registered');
+  const checkInAll = () => act(registered.map(({ id }) => ({ type: 'checkIn', playerId: id })));
+  const expected: Group<Listed>[] = [
+    {
+      title: 'Registered',
+      items: registered,
+      action: !name && <RowButton label="Check in all" onPress={checkInAll} />,
+    },
+    { title: 'Waitlist', items: inState('waitlisted').sort(by('waitlistPos')) },
+  ];
+  const playing = [{ title: 'Playing', items: inState('checkedIn') }];
+  const out = [{ title: floor.ending ? 'Result' : 'Out', items: inState('eliminated', 'finished').sort(by('place')) }];
+  const others = [{ title: 'Others in the club', items: inState('unregistered') }];
+  const inOrder =
+    tournament.status === 'scheduled' ? [expected, playing, out, others] : [playing, expected, out, others];
+  const groups = (isOpen ? inOrder : [playing, out]).flat();
+
+  async function addGuest(): Promise<void> {
+    const guest = { id: newId(), name };
+    if (await act({ type: 'checkIn', playerId: guest.id }, guest)) setSearch('');
+  }
+
+  const isKnown = found.some((person) => plainName(person.name) === plainName(name));
+  return (
+    <TabList
+      header={
+        <>
+          {/* Searching makes room for the results above the keyboard. */}
+          {!search && top}
+          <SearchField
+            label="Find or add a player"
+            value={search}
+            maxLength={LIMITS.guestName.max}
+            onChange={setSearch}
+          />
+        </>
+      }
+      groups={groups}
+      keyOf={({ id }) => id}
+      renderItem={(person) => <PlayerRow person={person} entry={person.entry} onActed={() => setSearch('')} />}
+      footer={
+        <>
+          {isOpen && name !== '' && (
+            <Button
+              label={`Check in ${isKnown ? 'another ' : ''}${name} as a guest`}
+              icon={UserPlus}
+              onPress={addGuest}
+            />
+          )}
+          {isOpen && !name && floor.players.size === 0 && (
+            <EmptyState
+              icon={Users}
+              title="Nobody is checked in"
+              message="Type a name to add a guest, or scan a pass."
+            />
+          )}
+          {isOpen && !name && floor.players.size > 1 && (
+            <Button label="Close entries" variant="quiet" onPress={() => act({ type: 'closeEntries' })} />
+          )}
+          {!isOpen && !floor.ending && (
+            <Text tone="muted" style={{ textAlign: 'center' }}>
+              Entries are closed.
+            </Text>
+          )}
+        </>
+      }
+    />
+  );
+}
+
+const by =
+  (field: 'place' | 'waitlistPos') =>
+  (a: Listed, b: Listed): number =>
+    (a.entry?.[field] ?? 0) - (b.entry?.[field] ?? 0);

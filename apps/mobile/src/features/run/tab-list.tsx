@@ -1,0 +1,69 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { ListSlice, Row, Text } from '../../ui';
+
+export interface TabProps {
+  /** The clock, prompts and tabs, which scroll away with the list. */
+  top: ReactNode;
+}
+
+export interface Group<Item> {
+  title: string;
+  items: Item[];
+  /** Stands beside the title. */
+  action?: ReactNode;
+}
+
+interface Props<Item> {
+  header: ReactNode;
+  footer?: ReactNode;
+  groups: Group<Item>[];
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item) => ReactNode;
+}
+
+type Line<Item> = { group: Group<Item>; index: number; item?: Item };
+
+const CLEAR_OF_THE_TOAST = 140;
+
+/** Titled cards of rows, of which only those in view are drawn. Empty groups are left out. */
+export function TabList<Item>({ header, footer, groups, keyOf, renderItem }: Props<Item>): ReactNode {
+  const lines = useMemo(
+    () =>
+      groups
+        .filter(({ items }) => items.length > 0)
+        .flatMap((group): Line<Item>[] => [
+          { group, index: -1 },
+          ...group.items.map((item, index) => ({ group, index, item })),
+        ]),
+    [groups],
+  );
+  return (
+    <FlashList
+      data={lines}
+      keyExtractor={({ group, item }) => (item === undefined ? group.title : keyOf(item))}
+      getItemType={({ item }) => (item === undefined ? 'title' : 'row')}
+      renderItem={({ item: { group, index, item } }) =>
+        item === undefined ? (
+          <Row style={{ minHeight: 36, paddingTop: 12, paddingBottom: 8 }}>
+            <Text role="heading" aria-level={2} variant="label" tone="muted" style={{ flex: 1 }}>
+              {group.title}
+            </Text>
+            {group.action}
+          </Row>
+        ) : (
+          <ListSlice index={index} count={group.items.length}>
+            {renderItem(item)}
+          </ListSlice>
+        )
+      }
+      ListHeaderComponent={<View style={{ gap: 12 }}>{header}</View>}
+      ListFooterComponent={<View style={{ gap: 12, paddingTop: 12, paddingBottom: CLEAR_OF_THE_TOAST }}>{footer}</View>}
+      // A player who moves to another group must not take the view along.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+    />
+  );
+}
