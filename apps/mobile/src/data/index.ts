@@ -1,12 +1,15 @@
 export { api } from './api';
 export { queryClient, refresh } from './cache';
 export { useLiveEvents, useLiveGroup } from './live';
-export { Loaded } from './loaded';
+export { Loaded, LoadedScreen } from './loaded';
 export { showFailure, showOnForm, useApiMutation } from './mutations';
-export { newId } from './new-id';
+export { newId, useIdFor } from './new-id';
 export { isOnline, useConnection, useIsOnline } from './online';
 export { type PagedQuery, queryKeyOf, useApiQuery, usePagedQuery } from './queries';
 export { serverNow } from './server-time';
 export { beginSession, canChooseServer, endSession, linkTo, setServerUrl, useSession, useUserId } from './session';
 export { onSignOut, signOut, signOutWarnings } from './sign-out';
 export { useDataReady } from './start';
+export { useTournament } from './tournament';
+export { amountOf, decimal, textWithin, useTypedForm, wholeWithin } from './typed-fields';
+export { moneyAsTyped, readMoney, readWhole } from './typed-numbers';

@@ -1,7 +1,7 @@
 import { CircleAlert } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { Button, EmptyState, useColors } from '../ui';
+import { Button, EmptyState, Screen, useColors } from '../ui';
 
 interface LoadedProps<Data> {
   query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
@@ -18,5 +18,15 @@ export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode 
     <EmptyState icon={CircleAlert} title="This didn’t load" message={query.error.message}>
       <Button label="Try again" onPress={query.refetch} />
     </EmptyState>
+  );
+}
+
+/** For a screen whose own frame needs the data. Until then it shows a plain one. */
+export function LoadedScreen<Data>({ title, query, children }: LoadedProps<Data> & { title: string }): ReactNode {
+  if (query.data !== undefined) return children(query.data);
+  return (
+    <Screen title={title}>
+      <Loaded query={query}>{children}</Loaded>
+    </Screen>
   );
 }

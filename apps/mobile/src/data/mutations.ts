@@ -34,12 +34,11 @@ export function useApiMutation<R extends WriteRoute>(
   return mutation;
 }
 
-/** Puts a refusal beside the field that it names. Any other failure is a toast. */
+/** Puts a refusal beside the field that it names. Any other failure goes to the form's `root` error. */
 export function showOnForm<Values extends FieldValues>(
   form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
   error: Error,
 ): void {
   const field = error instanceof ApiError ? error.field?.split('.')[0] : undefined;
-  if (field && field in form.getValues()) form.setError(field as Path<Values>, { message: error.message });
-  else showFailure(error);
+  form.setError(field && field in form.getValues() ? (field as Path<Values>) : 'root', { message: error.message });
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Touchable } from './button';
 import { Text } from './text';
 import { FIXED, TOUCH_SIZE, useColors } from './theme';
@@ -13,7 +13,13 @@ interface SegmentsProps<Option extends string> {
 export function Segments<Option extends string>({ options, value, onChange }: SegmentsProps<Option>): ReactNode {
   const colors = useColors();
   return (
-    <View role="tablist" style={{ flexDirection: 'row', borderRadius: 14, backgroundColor: colors.surface }}>
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={{ flexGrow: 1 }}
+      style={{ flexGrow: 0, flexShrink: 0, borderRadius: 14, backgroundColor: colors.surface }}
+    >
       {options.map((option) => (
         <Touchable
           key={option}
@@ -24,7 +30,7 @@ export function Segments<Option extends string>({ options, value, onChange }: Se
         >
           <View
             style={[
-              { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 11 },
+              { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 8, borderRadius: 11 },
               option === value && { backgroundColor: colors.line },
             ]}
           >
@@ -34,7 +40,7 @@ export function Segments<Option extends string>({ options, value, onChange }: Se
           </View>
         </Touchable>
       ))}
-    </View>
+    </ScrollView>
   );
 }
 

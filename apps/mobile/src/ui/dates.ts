@@ -13,7 +13,8 @@ export function formatInstant(instant: Instant, options: Intl.DateTimeFormatOpti
 const TIME = { hour: 'numeric', minute: '2-digit' } as const;
 
 export const formatTime = (instant: Instant): string => formatInstant(instant, TIME);
-export const formatWeekday = (instant: Instant): string => formatInstant(instant, { weekday: 'short' });
+export const formatWeekday = (instant: Instant, weekday: 'short' | 'long' = 'short'): string =>
+  formatInstant(instant, { weekday });
 
 /** "8 Jan", with the year unless it is this one. */
 export function formatDay(instant: Instant, options: Intl.DateTimeFormatOptions = {}): string {
@@ -47,3 +48,12 @@ export function formatMinutes(minutes: number): string {
   const [hours, rest] = [Math.floor(minutes / 60), Math.round(minutes % 60)];
   return [hours > 0 && `${hours} h`, (rest > 0 || hours === 0) && `${rest} min`].filter(Boolean).join(' ');
 }
+
+/** The viewer's calendar day, as 2027-01-08. */
+export function localDay(instant: Instant): string {
+  const date = new Date(instant);
+  return new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
+}
+
+/** Midday on such a day, which no daylight-saving change moves to another. */
+export const dateOfDay = (day: string): Date => new Date(`${day}T12:00:00`);

@@ -1,54 +1,75 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import { TextInput, type TextInputProps, View } from 'react-native';
-import { FONT } from './fonts';
-import { Text } from './text';
+import { Chip, Chips } from './choices';
+import { FieldFrame, useInputStyle } from './field-frame';
 import { useColors } from './theme';
 
-interface Props<Values extends FieldValues> extends TextInputProps {
-  control: Control<Values>;
+export { FormError } from './field-frame';
+
+export interface FieldProps<Values extends FieldValues> {
+  control: Control<Values, unknown, FieldValues>;
   name: Path<Values>;
   label: string;
 }
 
-export function FormField<Values extends FieldValues>({ control, name, label, ...input }: Props<Values>): ReactNode {
-  const colors = useColors();
+export function FormField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  ...input
+}: FieldProps<Values> & TextInputProps): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
-    <View style={{ gap: 6 }}>
-      <Text variant="caption" tone="muted">
-        {label}
-      </Text>
+    <FieldFrame label={label} error={fieldState.error?.message}>
       <TextInput
         ref={field.ref}
         aria-label={label}
+        aria-invalid={fieldState.invalid}
         value={field.value}
         onChangeText={field.onChange}
         onBlur={field.onBlur}
-        placeholderTextColor={colors.muted}
+        placeholderTextColor={useColors().muted}
         {...input}
-        style={{
-          minHeight: 48,
-          paddingHorizontal: 16,
-          borderRadius: 14,
-          borderWidth: 1,
-          borderColor: fieldState.error ? colors.bad : colors.line,
-          backgroundColor: colors.surface,
-          color: colors.text,
-          fontFamily: FONT.regular,
-          fontSize: 16,
-        }}
+        style={[
+          useInputStyle(fieldState.invalid),
+          input.multiline && { minHeight: 120, paddingVertical: 12, textAlignVertical: 'top' },
+        ]}
       />
-      <FormError message={fieldState.error?.message} />
-    </View>
+    </FieldFrame>
   );
 }
 
-export function FormError({ message }: { message: string | undefined }): ReactNode {
-  if (!message) return null;
+type Option = readonly [value: string | number | boolean | null, label: string];
+
+export function ChoiceField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  options,
+}: FieldProps<Values> & { options: readonly Option[] }): ReactNode {
+  const { field, fieldState } = useController({ control, name });
   return (
-    <Text role="alert" variant="caption" tone="bad">
-      {message}
-    </Text>
+    <FieldFrame error={fieldState.error?.message}>
+      <Chips label={label}>
+        {options.map(([value, text]) => (
+          <Chip
+            key={String(value)}
+            label={text}
+            isChosen={value === field.value}
+            onPress={() => field.onChange(value)}
+          />
+        ))}
+      </Chips>
+    </FieldFrame>
+  );
+}
+
+/** Short fields side by side, as many as fit. */
+export function FieldRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={{ flexDirection: 'row', flexWrap: 'wrap', gap: 8 }}>
+      {Children.map(children, (child) => child && <View style={{ flex: 1, minWidth: 96 }}>{child}</View>)}
+    </View>
   );
 }

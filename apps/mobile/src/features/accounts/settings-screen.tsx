@@ -4,7 +4,7 @@ import { LogOut } from 'lucide-react-native';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Loaded, showOnForm, signOut, signOutWarnings, useApiMutation, useApiQuery } from '../../data';
-import { Button, ConfirmDialog, FormField, Screen, Section, showToast, Text } from '../../ui';
+import { Button, ConfirmDialog, FormError, FormField, Screen, Section, showToast, Text } from '../../ui';
 import { nameSchema } from './schemas';
 
 export function SettingsScreen(): ReactNode {
@@ -32,6 +32,7 @@ function NameForm({ me }: { me: Me }): ReactNode {
   return (
     <>
       <FormField control={form.control} name="displayName" label="Display name" onSubmitEditing={() => save()} />
+      <FormError message={form.formState.errors.root?.message} />
       {form.formState.isDirty && (
         <Button label="Save name" variant="primary" isBusy={rename.isPending} onPress={save} />
       )}

@@ -1,3 +1,4 @@
+export { moneyAsTyped, readChips, readMoney } from '../../data/typed-numbers';
 export { useOutboxSending } from './current-outbox';
 export type { Desk, Person } from './desk';
 export { DeskProvider, useDesk } from './desk-context';
@@ -6,5 +7,4 @@ export { NumberRow } from './number-row';
 export { PlayerChips, tableMatesFirst } from './player-chips';
 export { compareNames, matches, plainName } from './search';
 export { ClockControls, StaffControls } from './staff-controls';
-export { moneyAsTyped, readChips, readMoney } from './typed-numbers';
 export { useFloor, useFloorView } from './use-floor';

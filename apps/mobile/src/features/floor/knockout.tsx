@@ -1,10 +1,10 @@
 import type { Floor, Knockout } from '@poker/rules';
 import { type ReactNode, useState } from 'react';
+import { readChips } from '../../data/typed-numbers';
 import { Button, Text } from '../../ui';
 import { useDesk } from './desk-context';
 import { NumberRow } from './number-row';
 import { PlayerChips, tableMatesFirst } from './player-chips';
-import { readChips } from './typed-numbers';
 
 /** Returns what an Out button does. The second tap names who did it and records the knockout. */
 export function useKnockOut(): (playerId: string) => void {

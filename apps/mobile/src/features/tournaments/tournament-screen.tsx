@@ -1,10 +1,9 @@
 import type { Tournament } from '@poker/contract';
 import { isClosedAt } from '@poker/rules';
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Loaded } from '../../data';
-import { ListSlice, Screen, Section, Text } from '../../ui';
+import { LongList, Screen, Section, Text } from '../../ui';
 import { myEntry, useNow } from '../clock';
 import { useFloorView } from '../floor';
 import { EntryRow, listedEntries } from './entry-row';
@@ -32,29 +31,17 @@ export function TournamentScreen(): ReactNode {
 
 function Details({ tournament, isClosed }: { tournament: Tournament; isClosed: boolean }): ReactNode {
   const entries = listedEntries(tournament, isClosed);
+  const header = (
+    <>
+      <Overview tournament={tournament} isClosed={isClosed} />
+      <Section title={tournament.status === 'finished' ? 'Result' : 'Players'}>
+        {entries.length === 0 && <Text tone="muted">{isClosed ? 'Nobody played.' : 'Nobody has registered yet.'}</Text>}
+      </Section>
+    </>
+  );
   return (
-    <FlashList
-      data={entries}
-      keyExtractor={({ playerId }) => playerId}
-      showsVerticalScrollIndicator={false}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom: 24 }}
-      ListHeaderComponentStyle={{ gap: 12, paddingBottom: 12 }}
-      ListHeaderComponent={
-        <>
-          <Overview tournament={tournament} isClosed={isClosed} />
-          <Section title={tournament.status === 'finished' ? 'Result' : 'Players'}>
-            {entries.length === 0 && (
-              <Text tone="muted">{isClosed ? 'Nobody played.' : 'Nobody has registered yet.'}</Text>
-            )}
-          </Section>
-        </>
-      }
-      renderItem={({ item, index }) => (
-        <ListSlice index={index} count={entries.length}>
-          <EntryRow entry={item} tournament={tournament} />
-        </ListSlice>
-      )}
-    />
+    <LongList items={entries} keyOf={({ playerId }) => playerId} header={header}>
+      {(entry) => <EntryRow entry={entry} tournament={tournament} />}
+    </LongList>
   );
 }

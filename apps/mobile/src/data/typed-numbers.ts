@@ -2,7 +2,7 @@ import { currencyDigits, LIMITS, type Money, toWholeUnits } from '@poker/rules';
 
 const WHOLE = /^(?:\d+|[1-9]\d{0,2}([.,'\s])\d{3}(?:\1\d{3})*)$/;
 
-function readWhole(text: string): number | null {
+export function readWhole(text: string): number | null {
   return WHOLE.test(text) ? Number(text.replace(/\D/g, '')) : null;
 }
 

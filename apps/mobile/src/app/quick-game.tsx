@@ -1,0 +1,1 @@
+export { QuickGameScreen as default } from '../features/quick-game';

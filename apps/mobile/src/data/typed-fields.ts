@@ -1,0 +1,47 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { formatChips, LIMITS } from '@poker/rules';
+import { type DefaultValues, type FieldValues, type Resolver, type UseFormReturn, useForm } from 'react-hook-form';
+import { type AnyObjectSchema, type InferType, type NumberSchema, number, type StringSchema, string } from 'yup';
+import { readMoney, readWhole } from './typed-numbers';
+
+interface Bounds {
+  readonly min: number;
+  readonly max: number;
+}
+
+/** A form that holds what was typed, and submits what the schema reads from it. */
+export function useTypedForm<Values extends FieldValues, Schema extends AnyObjectSchema>(
+  schema: Schema,
+  initial: Values,
+): UseFormReturn<Values, unknown, InferType<Schema>> {
+  const resolver = yupResolver(schema) as Resolver<Values, unknown, InferType<Schema>>;
+  return useForm({ resolver, defaultValues: initial as DefaultValues<Values> });
+}
+
+// Form rules that read what a person typed, within the same limits as the server's schemas.
+
+export const textWithin = ({ min, max }: Bounds): StringSchema<string> =>
+  string()
+    .trim()
+    .defined()
+    .min(min, min > 1 ? `Use at least ${min} characters.` : 'Fill this in.')
+    .max(max, `Use at most ${formatChips(max)} characters.`);
+
+function typed(read: (text: string) => number | null, whenBlank: number | null, message: string): NumberSchema<number> {
+  const transform = (_: unknown, text: unknown): number | null =>
+    String(text).trim() === '' ? whenBlank : (read(String(text).trim()) ?? Number.NaN);
+  return number().transform(transform).typeError(message).required(message);
+}
+
+export function wholeWithin({ min, max }: Bounds, whenBlank: number | null = null): NumberSchema<number> {
+  const message =
+    max >= LIMITS.chips.max ? 'Enter a whole number.' : `Enter a number from ${min} to ${formatChips(max)}.`;
+  return typed(readWhole, whenBlank, message).min(min, message).max(max, message);
+}
+
+/** In minor units. Blank is nothing. */
+export const amountOf = (currency: string): NumberSchema<number> =>
+  typed((text) => readMoney(text, currency), 0, `Enter an amount in ${currency}.`);
+
+export const decimal = (message: string): NumberSchema<number> =>
+  typed((text) => Number(text.replace(',', '.').replace('%', '')), null, message);

@@ -1,0 +1,73 @@
+import { CURRENCIES, LIMITS } from '@poker/rules';
+import { type ReactNode, useState } from 'react';
+import { object, string } from 'yup';
+import { showOnForm, textWithin, useIsOnline, useTypedForm } from '../../data';
+import { deviceTimeZone } from '../../device/locale';
+import { Button, Chip, Chips, ChoiceField, Disclosure, FormField, placeOf, SearchField, Sheet } from '../../ui';
+
+const schema = object({
+  name: textWithin(LIMITS.clubName),
+  currency: string().required(),
+  timeZone: string().required(),
+});
+const COMMON_CURRENCIES = ['EUR', 'USD', 'GBP', 'CAD', 'AUD'];
+
+interface Fields {
+  name: string;
+  currency: string;
+  timeZone: string;
+}
+
+interface Props {
+  title: string;
+  submitLabel: string;
+  initial: Fields;
+  save: (fields: Fields) => Promise<unknown>;
+  onClose: () => void;
+}
+
+export function ClubForm({ title, submitLabel, initial, save, onClose }: Props): ReactNode {
+  const form = useTypedForm(schema, initial);
+  const [search, setSearch] = useState('');
+  const [currency, timeZone] = form.watch(['currency', 'timeZone']);
+  const wanted = search.trim().toLowerCase();
+  const found = CURRENCIES.filter(({ code, name }) =>
+    wanted ? `${code} ${name}`.toLowerCase().includes(wanted) : code === currency || COMMON_CURRENCIES.includes(code),
+  );
+  const zones = [...new Set([initial.timeZone, deviceTimeZone()])].map((zone) => [zone, placeOf(zone)] as const);
+  const submit = form.handleSubmit((fields) => save(fields).then(onClose, (error: Error) => showOnForm(form, error)));
+
+  return (
+    <Sheet title={title} error={form.formState.errors.root?.message} onClose={onClose}>
+      <FormField
+        control={form.control}
+        name="name"
+        label="Club name"
+        autoFocus
+        autoCapitalize="words"
+        onSubmitEditing={() => submit()}
+      />
+      <Disclosure title="Currency and time zone" summary={`${currency} · ${placeOf(timeZone)}`}>
+        <SearchField label="Find a currency" value={search} onChange={setSearch} />
+        <Chips label="Currency">
+          {found.slice(0, 8).map(({ code, name }) => (
+            <Chip
+              key={code}
+              label={wanted ? name : code}
+              isChosen={code === currency}
+              onPress={() => form.setValue('currency', code)}
+            />
+          ))}
+        </Chips>
+        <ChoiceField control={form.control} name="timeZone" label="Time zone" options={zones} />
+      </Disclosure>
+      <Button
+        label={submitLabel}
+        variant="primary"
+        disabled={!useIsOnline()}
+        isBusy={form.formState.isSubmitting}
+        onPress={submit}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,50 @@
+import type { Club } from '@poker/contract';
+import { hasRole } from '@poker/rules';
+import { router } from 'expo-router';
+import { Ellipsis, LogOut, Pencil } from 'lucide-react-native';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useApiMutation } from '../../data';
+import { ConfirmDialog, IconButton, ListItem, Sheet } from '../../ui';
+import { ClubForm } from './club-form';
+
+export function ClubMenu({ club }: { club: Club }): ReactNode {
+  const { id: clubId, name, currency, timeZone } = club;
+  const [open, setOpen] = useState<'menu' | 'edit' | 'leave' | null>(null);
+  const close = (): void => setOpen(null);
+  const edit = useApiMutation('PATCH /clubs/:clubId', { onError: () => undefined });
+  const leave = useApiMutation('DELETE /clubs/:clubId/membership', { onSuccess: () => router.dismissTo('/clubs') });
+  return (
+    <>
+      <IconButton label="Club options" icon={Ellipsis} onPress={() => setOpen('menu')} />
+      {open === 'menu' && (
+        <Sheet title={name} onClose={close}>
+          <View>
+            {hasRole(club.role, 'staff') && (
+              <ListItem icon={Pencil} title="Edit club" onPress={() => setOpen('edit')} />
+            )}
+            <ListItem icon={LogOut} tone="bad" title="Leave club" onPress={() => setOpen('leave')} />
+          </View>
+        </Sheet>
+      )}
+      {open === 'edit' && (
+        <ClubForm
+          title="Edit club"
+          submitLabel="Save"
+          initial={{ name, currency, timeZone }}
+          save={(body) => edit.mutateAsync({ clubId, body })}
+          onClose={close}
+        />
+      )}
+      {open === 'leave' && (
+        <ConfirmDialog
+          title={`Leave ${name}?`}
+          message="You give up your registrations and need an invitation to come back. Your results stay."
+          confirmLabel="Leave"
+          onConfirm={() => leave.mutate({ clubId })}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

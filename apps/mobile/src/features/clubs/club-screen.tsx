@@ -1,0 +1,40 @@
+import type { Club } from '@poker/contract';
+import { plural } from '@poker/rules';
+import { useLocalSearchParams } from 'expo-router';
+import { type ComponentType, type ReactNode, useState } from 'react';
+import { LoadedScreen, useApiQuery, useLiveGroup } from '../../data';
+import { Screen, Segments } from '../../ui';
+import { MembersTab, ROLE_NAMES } from '../members';
+import { ClubMenu } from './club-menu';
+import { ScheduleTab } from './schedule-tab';
+
+/** Each scrolls by itself. */
+const TABS = {
+  Schedule: ScheduleTab,
+  Members: MembersTab,
+} satisfies Record<string, ComponentType<{ club: Club }>>;
+
+type TabName = keyof typeof TABS;
+
+export function ClubScreen(): ReactNode {
+  const { clubId } = useLocalSearchParams<{ clubId: string }>();
+  const [tab, setTab] = useState<TabName>('Schedule');
+  const Tab = TABS[tab];
+  useLiveGroup(`club:${clubId}`);
+  return (
+    <LoadedScreen title="Club" query={useApiQuery('GET /clubs/:clubId', { clubId })}>
+      {(club) => (
+        <Screen
+          title={club.name}
+          subtitle={`${ROLE_NAMES[club.role]} · ${plural(club.memberCount, 'member')}`}
+          parent="/clubs"
+          holdsList
+          actions={<ClubMenu club={club} />}
+        >
+          <Segments options={Object.keys(TABS) as TabName[]} value={tab} onChange={setTab} />
+          <Tab club={club} />
+        </Screen>
+      )}
+    </LoadedScreen>
+  );
+}

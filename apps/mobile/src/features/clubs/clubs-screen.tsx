@@ -1,0 +1,73 @@
+import type { ClubCard } from '@poker/contract';
+import { plural } from '@poker/rules';
+import { router } from 'expo-router';
+import { Plus, Users } from 'lucide-react-native';
+import { type ReactNode, useState } from 'react';
+import { Loaded, useApiMutation, useApiQuery } from '../../data';
+import { deviceCurrency, deviceTimeZone } from '../../device/locale';
+import { Avatar, Button, EmptyState, List, ListItem, Pill, Screen } from '../../ui';
+import { ROLE_NAMES } from '../members';
+import { ClubForm } from './club-form';
+import { InvitationCard } from './invitation-card';
+
+export function ClubsScreen(): ReactNode {
+  const clubs = useApiQuery('GET /clubs');
+  const [isCreating, setIsCreating] = useState(false);
+  const create = useApiMutation('POST /clubs', {
+    onSuccess: ({ id }) => router.push(`/clubs/${id}`),
+    onError: () => undefined,
+  });
+  return (
+    <Screen title="Clubs" isTab>
+      <Loaded query={clubs}>{({ items }) => <Clubs cards={items} />}</Loaded>
+      <Button
+        label="Create club"
+        icon={Plus}
+        variant={clubs.data?.items.length === 0 ? 'primary' : 'secondary'}
+        onPress={() => setIsCreating(true)}
+      />
+      {isCreating && (
+        <ClubForm
+          title="New club"
+          submitLabel="Create"
+          initial={{ name: '', currency: deviceCurrency(), timeZone: deviceTimeZone() }}
+          save={(body) => create.mutateAsync({ body })}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function Clubs({ cards }: { cards: ClubCard[] }): ReactNode {
+  if (cards.length === 0) {
+    return (
+      <EmptyState
+        icon={Users}
+        title="No clubs yet"
+        message="Open a club’s invitation link, show your pass to its staff, or start your own."
+      />
+    );
+  }
+  return (
+    <>
+      {cards.map((club) => club.status === 'invited' && <InvitationCard key={club.id} club={club} />)}
+      <List>
+        {cards.map(
+          ({ id, name, status, role, memberCount }) =>
+            status === 'active' && (
+              <ListItem
+                key={id}
+                role="link"
+                leading={<Avatar name={name} size={48} />}
+                title={name}
+                detail={plural(memberCount, 'member')}
+                trailing={<Pill tone={role === 'player' ? 'muted' : 'accent'} label={ROLE_NAMES[role]} />}
+                onPress={() => router.push(`/clubs/${id}`)}
+              />
+            ),
+        )}
+      </List>
+    </>
+  );
+}

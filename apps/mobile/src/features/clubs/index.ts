@@ -1,0 +1,3 @@
+export { ClubScreen } from './club-screen';
+export { ClubsScreen } from './clubs-screen';
+export { JoinScreen } from './join-screen';

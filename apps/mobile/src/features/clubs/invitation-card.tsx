@@ -1,0 +1,43 @@
+import type { ClubCard } from '@poker/contract';
+import { plural } from '@poker/rules';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useApiMutation, useIsOnline } from '../../data';
+import { Button, Felt, FieldRow, Text } from '../../ui';
+
+export function InvitationCard({ club, isOwnScreen }: { club: ClubCard; isOwnScreen?: boolean }): ReactNode {
+  const clubId = club.id;
+  const accept = useApiMutation('PUT /me/invitations/:clubId', {
+    onSuccess: () => isOwnScreen && router.replace(`/clubs/${clubId}`),
+  });
+  const decline = useApiMutation('DELETE /me/invitations/:clubId', {
+    onSuccess: () => isOwnScreen && router.replace('/clubs'),
+  });
+  const isOffline = !useIsOnline();
+  return (
+    <Felt>
+      <Text variant="label" tone="accent">
+        You’re invited
+      </Text>
+      <Text variant="figure">{club.name}</Text>
+      <Text variant="caption" style={{ marginBottom: 8 }}>
+        {plural(club.memberCount, 'member')}
+      </Text>
+      <FieldRow>
+        <Button
+          label="Decline"
+          disabled={isOffline}
+          isBusy={decline.isPending}
+          onPress={() => decline.mutate({ clubId })}
+        />
+        <Button
+          label="Accept"
+          variant="primary"
+          disabled={isOffline}
+          isBusy={accept.isPending}
+          onPress={() => accept.mutate({ clubId })}
+        />
+      </FieldRow>
+    </Felt>
+  );
+}

@@ -1,0 +1,72 @@
+import type { Club, TournamentCard } from '@poker/contract';
+import { hasRole } from '@poker/rules';
+import { router } from 'expo-router';
+import { CalendarDays, Copy, Plus } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { Loaded, useApiQuery, usePagedQuery } from '../../data';
+import { Button, EmptyState, LongList, Section } from '../../ui';
+import { TournamentRow } from '../tournaments';
+
+export function ScheduleTab({ club }: { club: Club }): ReactNode {
+  const clubId = club.id;
+  const upcoming = useApiQuery('GET /clubs/:clubId/tournaments', { clubId });
+  const past = usePagedQuery('GET /clubs/:clubId/past-tournaments', { clubId });
+  const played = past.data ?? [];
+  const isStaff = hasRole(club.role, 'staff');
+  const form = `/clubs/${clubId}/new-tournament`;
+
+  function header(toPlay: TournamentCard[]): ReactNode {
+    const last = toPlay.at(-1) ?? played[0];
+    return (
+      <>
+        {toPlay.length === 0 && (
+          <EmptyState
+            icon={CalendarDays}
+            title="Nothing scheduled"
+            message={isStaff ? 'A name is all that a tournament needs.' : 'New tournaments will appear here.'}
+          />
+        )}
+        {isStaff && (
+          <Button
+            label="New tournament"
+            icon={Plus}
+            variant={toPlay.length === 0 ? 'primary' : 'secondary'}
+            onPress={() => router.push(form)}
+          />
+        )}
+        {isStaff && last && (
+          <Button
+            label="Copy the last one"
+            icon={Copy}
+            variant="quiet"
+            onPress={() => router.push(`${form}?copy=${last.id}`)}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Loaded query={upcoming}>
+      {({ items }) => (
+        <LongList
+          isSpaced
+          items={[...items, ...played.filter(({ id }) => !items.some((card) => card.id === id))]}
+          keyOf={({ id }) => id}
+          header={header(items)}
+          onEndReached={past.loadMore}
+        >
+          {(card) =>
+            card === played[0] ? (
+              <Section title="Past">
+                <TournamentRow card={card} />
+              </Section>
+            ) : (
+              <TournamentRow card={card} />
+            )
+          }
+        </LongList>
+      )}
+    </Loaded>
+  );
+}

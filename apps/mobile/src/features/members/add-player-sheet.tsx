@@ -1,0 +1,60 @@
+import { LIMITS } from '@poker/rules';
+import { type ReactNode, useState } from 'react';
+import { object } from 'yup';
+import { showOnForm, textWithin, useApiMutation, useIdFor, useTypedForm } from '../../data';
+import { Button, FormField, Segments, Sheet, Text } from '../../ui';
+
+const KINDS = ['Guest', 'Member'] as const;
+const guestSchema = object({ name: textWithin(LIMITS.guestName) });
+const memberSchema = object({ passCode: textWithin({ min: 1, max: 64 }) });
+
+export function AddPlayerSheet({ clubId, onClose }: { clubId: string; onClose: () => void }): ReactNode {
+  const [kind, setKind] = useState<(typeof KINDS)[number]>('Guest');
+  const guest = useTypedForm(guestSchema, { name: '' });
+  const member = useTypedForm(memberSchema, { passCode: '' });
+  const idFor = useIdFor();
+  const add = useApiMutation('POST /clubs/:clubId/players', {
+    onSuccess: onClose,
+    onError: (error) => (kind === 'Guest' ? showOnForm(guest, error) : showOnForm(member, error)),
+  });
+  const submit =
+    kind === 'Guest'
+      ? guest.handleSubmit(({ name }) => add.mutate({ clubId, body: { name, id: idFor(name) } }))
+      : member.handleSubmit((body) => add.mutate({ clubId, body }));
+
+  return (
+    <Sheet
+      title="Add a player"
+      error={(kind === 'Guest' ? guest : member).formState.errors.root?.message}
+      onClose={onClose}
+    >
+      <Segments options={KINDS} value={kind} onChange={setKind} />
+      <Text tone="muted">
+        {kind === 'Guest' ? 'A guest plays and scores with no account.' : 'The code is on their Pass tab.'}
+      </Text>
+      {kind === 'Guest' ? (
+        <FormField
+          key="guest"
+          control={guest.control}
+          name="name"
+          label="Guest’s name"
+          autoFocus
+          autoCapitalize="words"
+          onSubmitEditing={() => submit()}
+        />
+      ) : (
+        <FormField
+          key="member"
+          control={member.control}
+          name="passCode"
+          label="Pass code"
+          autoFocus
+          autoCapitalize="characters"
+          autoCorrect={false}
+          onSubmitEditing={() => submit()}
+        />
+      )}
+      <Button label="Add to club" variant="primary" isBusy={add.isPending} onPress={submit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+export { MembersTab } from './members-tab';
+export { ROLE_NAMES } from './roles';

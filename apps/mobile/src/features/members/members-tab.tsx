@@ -1,0 +1,58 @@
+import type { Club, Player } from '@poker/contract';
+import { hasRole } from '@poker/rules';
+import { Link, UserPlus } from 'lucide-react-native';
+import { type ReactNode, useState } from 'react';
+import { Loaded, useApiQuery } from '../../data';
+import { Avatar, Button, FieldRow, ListItem, LongList, SearchField, Text } from '../../ui';
+import { matches } from '../floor';
+import { AddPlayerSheet } from './add-player-sheet';
+import { InviteSheet } from './invite-sheet';
+import { MemberSheet } from './member-sheet';
+import { ROLE_NAMES } from './roles';
+
+export function MembersTab({ club }: { club: Club }): ReactNode {
+  const clubId = club.id;
+  const players = useApiQuery('GET /clubs/:clubId/players', { clubId });
+  const [search, setSearch] = useState('');
+  /** A sheet's name, or the id of the player whose sheet is open. */
+  const [open, setOpen] = useState<string | null>(null);
+  const close = (): void => setOpen(null);
+  const isStaff = hasRole(club.role, 'staff');
+  const canManage = (player: Player): boolean => club.role === 'owner' || (isStaff && player.role === 'player');
+  const found = players.data?.items.filter(({ name }) => matches(name, search)) ?? [];
+  const chosen = players.data?.items.find(({ id }) => id === open);
+
+  const header = (
+    <>
+      {isStaff && (
+        <FieldRow>
+          <Button label="Invite" icon={Link} variant="primary" onPress={() => setOpen('invite')} />
+          <Button label="Add player" icon={UserPlus} onPress={() => setOpen('add')} />
+        </FieldRow>
+      )}
+      <SearchField label="Find a player" value={search} onChange={setSearch} />
+      {found.length === 0 && <Text tone="muted">Nobody has that name.</Text>}
+    </>
+  );
+  return (
+    <>
+      <Loaded query={players}>
+        {() => (
+          <LongList items={found} keyOf={({ id }) => id} header={header}>
+            {(player) => (
+              <ListItem
+                leading={<Avatar name={player.name} />}
+                title={player.id === club.myPlayerId ? `${player.name} (you)` : player.name}
+                detail={player.isGuest ? 'Guest' : ROLE_NAMES[player.role]}
+                onPress={canManage(player) ? () => setOpen(player.id) : undefined}
+              />
+            )}
+          </LongList>
+        )}
+      </Loaded>
+      {open === 'invite' && <InviteSheet clubId={clubId} onClose={close} />}
+      {open === 'add' && <AddPlayerSheet clubId={clubId} onClose={close} />}
+      {chosen && <MemberSheet club={club} player={chosen} onClose={close} />}
+    </>
+  );
+}

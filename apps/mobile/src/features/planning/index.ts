@@ -1,0 +1,2 @@
+export { HOURS } from './generator-sheet';
+export { EditTournamentScreen, NewTournamentScreen } from './screens';

@@ -1,0 +1,131 @@
+import { Coffee, Ellipsis, Plus, Trash2 } from 'lucide-react-native';
+import { type ReactNode, useState } from 'react';
+import { useController, useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import { TextInput, View } from 'react-native';
+import { readWhole } from '../../data';
+import { Button, FormError, IconButton, ListItem, Row, Sheet, Text, useInputStyle } from '../../ui';
+import type { LevelValues, PlanForm } from './values';
+
+const HEADINGS = { smallBlind: 'Small', bigBlind: 'Big', ante: 'Ante', minutes: 'Min' };
+const SPOKEN = { smallBlind: 'small blind', bigBlind: 'big blind', ante: 'ante', minutes: 'minutes' };
+type Part = keyof typeof HEADINGS;
+const widthOf = (part: Part): { flex: number } => ({ flex: part === 'minutes' ? 2 : 3 });
+
+const A_BREAK: LevelValues = { smallBlind: '', bigBlind: '', ante: '', minutes: '10', isBreak: true };
+
+export function LevelEditor({ form }: { form: PlanForm }): ReactNode {
+  const { control } = form;
+  const { fields, insert, remove } = useFieldArray({ control, name: 'blindStructure' });
+  const { errors } = useFormState({ control, name: 'blindStructure' });
+  const hasAnte = useWatch({ control, name: 'anteType' }) !== 'none';
+  const [menu, setMenu] = useState<{ index: number; title: string } | null>(null);
+  const parts = (Object.keys(HEADINGS) as Part[]).filter((part) => hasAnte || part !== 'ante');
+
+  function addLevelAfter(index: number): void {
+    const before = form
+      .getValues('blindStructure')
+      .slice(0, index + 1)
+      .filter(({ isBreak }) => !isBreak)
+      .at(-1);
+    const doubled = (typed = ''): string => String((readWhole(typed) ?? 0) * 2 || '');
+    const { smallBlind, bigBlind, ante, minutes = '20' } = before ?? {};
+    insert(
+      index + 1,
+      { smallBlind: doubled(smallBlind), bigBlind: doubled(bigBlind), ante: doubled(ante), minutes, isBreak: false },
+      { shouldFocus: false },
+    );
+  }
+
+  const choose = (change: (index: number) => void) => (): void => {
+    if (menu) change(menu.index);
+    setMenu(null);
+  };
+
+  let number = 0;
+  return (
+    <View style={{ gap: 4 }}>
+      <Row aria-hidden style={{ gap: 4, paddingLeft: 26, paddingRight: 36 }}>
+        {parts.map((part) => (
+          <Text key={part} variant="label" tone="muted" style={[widthOf(part), { textAlign: 'center' }]}>
+            {HEADINGS[part]}
+          </Text>
+        ))}
+      </Row>
+      {fields.map(({ id, isBreak }, index) => {
+        const title = isBreak ? `Break after level ${number}` : `Level ${++number}`;
+        const [faultyPart] = parts.filter((part) => errors.blindStructure?.[index]?.[part]);
+        return (
+          <View key={id}>
+            <Row style={{ gap: 4, marginRight: -12 }}>
+              <Text variant="caption" tone="muted" style={{ width: 22 }}>
+                {isBreak ? '' : number}
+              </Text>
+              {isBreak && (
+                <Text variant="strong" tone="info" style={{ flex: 3 * (parts.length - 1), textAlign: 'center' }}>
+                  Break
+                </Text>
+              )}
+              {(isBreak ? (['minutes'] as const) : parts).map((part) => (
+                <LevelCell key={part} form={form} index={index} part={part} label={`${title} ${SPOKEN[part]}`} />
+              ))}
+              <IconButton
+                label={`Change ${title.toLowerCase()}`}
+                icon={Ellipsis}
+                onPress={() => setMenu({ index, title })}
+              />
+            </Row>
+            <FormError
+              message={
+                faultyPart && `${title} ${SPOKEN[faultyPart]}: ${errors.blindStructure?.[index]?.[faultyPart]?.message}`
+              }
+            />
+          </View>
+        );
+      })}
+      <Button label="Add a level" icon={Plus} onPress={() => addLevelAfter(fields.length - 1)} />
+      {menu && (
+        <Sheet title={menu.title} onClose={() => setMenu(null)}>
+          <View>
+            <ListItem icon={Plus} title="Add a level after" onPress={choose(addLevelAfter)} />
+            <ListItem
+              icon={Coffee}
+              title="Add a break after"
+              onPress={choose((index) => insert(index + 1, A_BREAK, { shouldFocus: false }))}
+            />
+            <ListItem icon={Trash2} tone="bad" title="Delete" onPress={choose(remove)} />
+          </View>
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+function LevelCell({
+  form,
+  index,
+  part,
+  label,
+}: {
+  form: PlanForm;
+  index: number;
+  part: Part;
+  label: string;
+}): ReactNode {
+  const { field, fieldState } = useController({ control: form.control, name: `blindStructure.${index}.${part}` });
+  const fontSize = field.value.length > 5 ? 12 : 16;
+  return (
+    <TextInput
+      ref={field.ref}
+      aria-label={label}
+      inputMode="numeric"
+      selectTextOnFocus
+      value={field.value}
+      onChangeText={field.onChange}
+      style={[
+        useInputStyle(fieldState.invalid),
+        widthOf(part),
+        { minWidth: 0, minHeight: 44, paddingHorizontal: 0, borderRadius: 10, textAlign: 'center', fontSize },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import type { NewTournament } from '@poker/contract';
+import {
+  ANTE_TYPES,
+  type BlindLevel,
+  type FloorSettings,
+  LIMITS,
+  type Offer,
+  PLANNING_LIMITS,
+  usualPayoutUnit,
+} from '@poker/rules';
+import { array, boolean, type InferType, type NumberSchema, number, object, string } from 'yup';
+import { amountOf, decimal, textWithin, wholeWithin } from '../../data';
+
+const chips = wholeWithin(LIMITS.chips, 0);
+const optional = (schema: NumberSchema<number>): NumberSchema<number | null> =>
+  schema.transform((value, typed) => (String(typed).trim() === '' ? null : value)).nullable();
+
+const levelsSchema = array(
+  object({
+    smallBlind: chips,
+    bigBlind: chips,
+    ante: chips,
+    minutes: wholeWithin(LIMITS.levelMinutes),
+    isBreak: boolean().required(),
+  }),
+)
+  .required()
+  .max(LIMITS.levels.max, `A structure holds at most ${LIMITS.levels.max} levels and breaks.`);
+
+/** The typed levels as numbers, or null while one of them is unfinished. */
+export const readLevels = (typed: unknown): BlindLevel[] | null =>
+  levelsSchema.isValidSync(typed) ? levelsSchema.cast(typed) : null;
+
+export function schemaFor(currency: string) {
+  const amount = amountOf(currency);
+  const offer = object({
+    price: optional(amount),
+    chips: optional(chips),
+    limit: optional(wholeWithin(LIMITS.purchasesPerPlayer)),
+  });
+  return object({
+    name: textWithin(LIMITS.tournamentName),
+    startsAt: string().required(),
+    leagueId: string().nullable().defined(),
+    weeks: wholeWithin(PLANNING_LIMITS.weeks, 1),
+    capacity: wholeWithin(LIMITS.capacity),
+    buyIn: amount,
+    fee: amount,
+    bounty: amount,
+    guarantee: amount,
+    startingChips: chips,
+    anteType: string().oneOf(ANTE_TYPES).required(),
+    blindStructure: levelsSchema,
+    payoutPercents: array(object({ percent: decimal('Enter a percentage.') })).required(),
+    payoutUnit: number().nullable().defined(),
+    comeback: string().required(),
+    rebuy: offer,
+    hasAddOn: boolean().required(),
+    addOn: offer,
+    closingLevel: optional(wholeWithin(LIMITS.levels)),
+    seatsPerTable: wholeWithin(LIMITS.seatsPerTable),
+  });
+}
+
+export type Checked = InferType<ReturnType<typeof schemaFor>>;
+export type Request = FloorSettings & NewTournament;
+
+export function requestOf(checked: Checked, currency: string): Request {
+  const { comeback, rebuy, hasAddOn, addOn, payoutPercents, payoutUnit, ...rest } = checked;
+  // A blank price or stack is the same as the buy-in's.
+  const offer = ({ price, chips, limit }: Checked['rebuy']): Offer => ({
+    price: price ?? rest.buyIn,
+    chips: chips ?? rest.startingChips,
+    limit,
+  });
+  return {
+    ...rest,
+    currency,
+    payoutPercents: payoutPercents.length > 0 ? payoutPercents.map(({ percent }) => percent) : null,
+    payoutUnit: payoutUnit ?? usualPayoutUnit(rest.buyIn, currency),
+    rebuy: comeback === 'none' ? null : { ...offer(rebuy), isReEntry: comeback === 'reEntry' },
+    addOn: hasAddOn ? offer(addOn) : null,
+  };
+}

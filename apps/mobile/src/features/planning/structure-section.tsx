@@ -1,0 +1,106 @@
+import {
+  type AnteType,
+  type BlindLevel,
+  likelyMinutes,
+  plural,
+  STRUCTURE_PRESETS,
+  type StructurePreset,
+} from '@poker/rules';
+import { Save, WandSparkles } from 'lucide-react-native';
+import { type ReactNode, useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { readWhole, useApiQuery } from '../../data';
+import { Button, Chip, Chips, ChoiceField, Disclosure, FormError, FormField, formatMinutes } from '../../ui';
+import { GeneratorSheet } from './generator-sheet';
+import { LevelEditor } from './level-editor';
+import { readLevels } from './schema';
+import { TemplatesSheet } from './templates-sheet';
+import { levelValues, type PlanForm } from './values';
+
+const ANTES = [
+  ['bigBlind', 'Big blind'],
+  ['everyone', 'Everyone'],
+  ['none', 'None'],
+] as const;
+
+type Choice = Omit<StructurePreset, 'name'> & { anteType?: AnteType };
+
+const outline = (levels: BlindLevel[] | null): string | undefined =>
+  levels?.map((level) => [level.smallBlind, level.bigBlind, level.ante, level.minutes]).join();
+
+export function StructureSection({ form, clubId }: { form: PlanForm; clubId: string }): ReactNode {
+  const { control } = form;
+  const [typedLevels, stack, capacity, anteType] = useWatch({
+    control,
+    name: ['blindStructure', 'startingChips', 'capacity', 'anteType'],
+  });
+  const { errors } = useFormState({ control, name: ['blindStructure', 'startingChips'] });
+  const templates = useApiQuery('GET /clubs/:clubId/templates', { clubId }).data?.items ?? [];
+  const [sheet, setSheet] = useState<'generator' | 'templates' | null>(null);
+  const levels = readLevels(typedLevels);
+  const startingChips = readWhole(stack) ?? 0;
+  const minutes = levels && likelyMinutes(levels, startingChips * (readWhole(capacity) ?? 0));
+  const summary = [
+    plural(typedLevels.filter(({ isBreak }) => !isBreak).length, 'level'),
+    minutes && `about ${formatMinutes(Math.round(minutes / 10) * 10)} with ${capacity} players`,
+  ];
+
+  function choose(choice: Choice): void {
+    form.setValue('blindStructure', choice.blindStructure.map(levelValues), { shouldDirty: true });
+    form.setValue('startingChips', String(choice.startingChips), { shouldDirty: true });
+    form.setValue('anteType', choice.anteType ?? anteType);
+    form.clearErrors(['blindStructure', 'startingChips']);
+    setSheet(null);
+  }
+
+  const presets = STRUCTURE_PRESETS.map((preset) => ({ ...preset, id: preset.name, anteType: 'bigBlind' as const }));
+  return (
+    <>
+      <Chips label="Blinds">
+        {[...presets, ...templates].map((choice) => (
+          <Chip
+            key={choice.id}
+            label={choice.name}
+            isChosen={outline(choice.blindStructure) === outline(levels)}
+            onPress={() => choose(choice)}
+          />
+        ))}
+      </Chips>
+      <Disclosure
+        title="Levels"
+        summary={summary.filter(Boolean).join(' · ')}
+        hasError={Boolean(errors.blindStructure ?? errors.startingChips)}
+      >
+        <FormError message={errors.blindStructure?.message ?? errors.blindStructure?.root?.message} />
+        <Button label="Fit to your chips and time" icon={WandSparkles} onPress={() => setSheet('generator')} />
+        <FormField control={control} name="startingChips" label="Starting stack" inputMode="numeric" />
+        <ChoiceField control={control} name="anteType" label="Ante" options={ANTES} />
+        <LevelEditor form={form} />
+        <Button
+          label="Save for the club"
+          icon={Save}
+          variant="quiet"
+          disabled={!levels}
+          onPress={() => setSheet('templates')}
+        />
+      </Disclosure>
+      {sheet === 'generator' && (
+        <GeneratorSheet
+          players={capacity}
+          startingChips={stack}
+          anteType={anteType}
+          onDone={choose}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'templates' && levels && (
+        <TemplatesSheet
+          clubId={clubId}
+          structure={{ blindStructure: levels, anteType, startingChips }}
+          saved={templates}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Template } from '@poker/contract';
+import { PLANNING_LIMITS } from '@poker/rules';
+import { Trash2 } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { object } from 'yup';
+import { textWithin, useApiMutation, useTypedForm } from '../../data';
+import { Button, FormField, IconButton, ListItem, Sheet, showToast } from '../../ui';
+
+const schema = object({ name: textWithin(PLANNING_LIMITS.templateName) });
+
+interface Props {
+  clubId: string;
+  structure: Omit<Template, 'id' | 'name'>;
+  saved: Template[];
+  onClose: () => void;
+}
+
+export function TemplatesSheet({ clubId, structure, saved, onClose }: Props): ReactNode {
+  const form = useTypedForm(schema, { name: '' });
+  const save = useApiMutation('POST /clubs/:clubId/templates', {
+    onSuccess: onClose,
+    onError: ({ message }) => form.setError('name', { message }),
+  });
+  const remove = useApiMutation('DELETE /clubs/:clubId/templates/:templateId');
+
+  function removeWithUndo({ id: templateId, ...body }: Template): void {
+    const undo = { label: 'Undo', onPress: () => save.mutate({ clubId, body }) };
+    remove.mutate({ clubId, templateId });
+    onClose();
+    showToast(`${body.name} deleted`, undo);
+  }
+
+  return (
+    <Sheet title="Save this structure" onClose={onClose}>
+      <FormField control={form.control} name="name" label="Structure name" autoFocus />
+      <Button
+        label="Save structure"
+        variant="primary"
+        isBusy={save.isPending}
+        onPress={form.handleSubmit(({ name }) => save.mutate({ clubId, body: { ...structure, name } }))}
+      />
+      {saved.map((template) => (
+        <ListItem
+          key={template.id}
+          title={template.name}
+          trailing={
+            <IconButton label={`Delete ${template.name}`} icon={Trash2} onPress={() => removeWithUndo(template)} />
+          }
+        />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,115 @@
+import type { TournamentDetails } from '@poker/contract';
+import {
+  type AnteType,
+  type BlindLevel,
+  DEFAULT_SETTINGS,
+  fromWholeUnits,
+  type Offer,
+  STRUCTURE_PRESETS,
+} from '@poker/rules';
+import type { UseFormReturn } from 'react-hook-form';
+import { moneyAsTyped } from '../../data';
+import type { Checked } from './schema';
+
+export type LevelValues = Record<'smallBlind' | 'bigBlind' | 'ante' | 'minutes', string> & { isBreak: boolean };
+type OfferValues = Record<'price' | 'chips' | 'limit', string>;
+type TypedNumber =
+  'buyIn' | 'fee' | 'bounty' | 'guarantee' | 'capacity' | 'weeks' | 'startingChips' | 'closingLevel' | 'seatsPerTable';
+
+/** The tournament form as typed. Numbers stay text until it is checked. */
+export interface Values extends Record<TypedNumber, string> {
+  name: string;
+  startsAt: string;
+  leagueId: string | null;
+  anteType: AnteType;
+  blindStructure: LevelValues[];
+  /** Empty chooses them by the size of the field. */
+  payoutPercents: { percent: string }[];
+  /** Null follows the buy-in. */
+  payoutUnit: number | null;
+  comeback: 'none' | 'rebuy' | 'reEntry';
+  rebuy: OfferValues;
+  hasAddOn: boolean;
+  addOn: OfferValues;
+}
+
+export type PlanForm = UseFormReturn<Values, unknown, Checked>;
+
+const blankIfNone = (count: number | null | undefined): string => (count ? String(count) : '');
+
+export function levelValues(level: Omit<BlindLevel, 'minutes'> & { minutes: number | null }): LevelValues {
+  const { smallBlind, bigBlind, ante, minutes, isBreak } = level;
+  return {
+    smallBlind: blankIfNone(smallBlind),
+    bigBlind: blankIfNone(bigBlind),
+    ante: blankIfNone(ante),
+    minutes: blankIfNone(minutes),
+    isBreak,
+  };
+}
+
+type Plan = Omit<TournamentDetails, 'id' | 'clubId' | 'clubName' | 'timeZone'>;
+
+export function valuesOf(plan: Plan): Values {
+  const { currency, rebuy, addOn } = plan;
+  const money = (amount: number): string => (amount > 0 ? moneyAsTyped(amount, currency) : '');
+  const offer = (made: Offer | null): OfferValues => ({
+    price: made ? moneyAsTyped(made.price, currency) : '',
+    chips: made ? String(made.chips) : '',
+    limit: blankIfNone(made?.limit),
+  });
+  return {
+    name: plan.name,
+    startsAt: plan.startsAt,
+    leagueId: plan.leagueId,
+    weeks: '1',
+    capacity: String(plan.capacity),
+    buyIn: moneyAsTyped(plan.buyIn, currency),
+    fee: money(plan.fee),
+    bounty: money(plan.bounty),
+    guarantee: money(plan.guarantee),
+    startingChips: blankIfNone(plan.startingChips),
+    anteType: plan.anteType,
+    blindStructure: plan.blindStructure.map(levelValues),
+    payoutPercents: (plan.payoutPercents ?? []).map((percent) => ({ percent: String(percent) })),
+    payoutUnit: plan.payoutUnit,
+    comeback: rebuy ? (rebuy.isReEntry ? 'reEntry' : 'rebuy') : 'none',
+    rebuy: offer(rebuy),
+    hasAddOn: addOn !== null,
+    addOn: offer(addOn),
+    closingLevel: blankIfNone(plan.closingLevel),
+    seatsPerTable: String(plan.seatsPerTable),
+  };
+}
+
+/** The same weekday and time as `last`, in the first week that is still to come. */
+export function nextWeekOf(last: string): string {
+  const date = new Date(last);
+  do date.setDate(date.getDate() + 7);
+  while (date.getTime() < Date.now());
+  return date.toISOString();
+}
+
+/** Enough to create a tournament by typing only its name. */
+export function firstValues(currency: string): Values {
+  const [{ blindStructure, startingChips }] = STRUCTURE_PRESETS;
+  const evening = new Date();
+  evening.setHours(evening.getHours() < 19 ? 19 : 24 + 19, 30, 0, 0);
+  const plan = {
+    ...DEFAULT_SETTINGS,
+    name: '',
+    leagueId: null,
+    capacity: 27,
+    payoutPercents: null,
+    anteType: 'bigBlind' as const,
+  };
+  const values = valuesOf({
+    ...plan,
+    currency,
+    blindStructure,
+    startingChips,
+    buyIn: fromWholeUnits(20, currency),
+    startsAt: evening.toISOString(),
+  });
+  return { ...values, payoutUnit: null };
+}

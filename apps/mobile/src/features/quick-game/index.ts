@@ -1,0 +1,1 @@
+export { QuickGameScreen } from './quick-game-screen';

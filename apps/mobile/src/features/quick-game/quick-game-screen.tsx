@@ -1,0 +1,114 @@
+import { generateStructure, LIMITS, lineUpProblem, splitNames, usualPayoutUnit } from '@poker/rules';
+import { router } from 'expo-router';
+import { Play } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { boolean, number, object, string } from 'yup';
+import { amountOf, showOnForm, useApiMutation, useIdFor, useIsOnline, useTypedForm } from '../../data';
+import { deviceCurrency, deviceTimeZone } from '../../device/locale';
+import { Button, ChoiceField, FormError, FormField, formatWeekday, Screen, Text } from '../../ui';
+import { HOURS } from '../planning';
+
+const STARTING_CHIPS = 5_000;
+const CHIP_VALUES = [25, 100, 500, 1_000];
+const currency = deviceCurrency();
+
+const schema = object({
+  names: string()
+    .defined()
+    .test((typed, { parent, createError }) => {
+      const names = splitNames(typed);
+      const tooLong = names.find((name) => name.length > LIMITS.guestName.max);
+      const message = tooLong
+        ? `“${tooLong}” is too long for one name. Put commas between names.`
+        : lineUpProblem(names, parent.isHostPlaying);
+      return message ? createError({ message: () => message }) : true;
+    }),
+  isHostPlaying: boolean().required(),
+  buyIn: amountOf(currency),
+  hours: number().required(),
+  hasRebuys: boolean().required(),
+});
+
+export function QuickGameScreen(): ReactNode {
+  const form = useTypedForm(schema, { names: '', isHostPlaying: true, buyIn: '20', hours: 3, hasRebuys: true });
+  const { control } = form;
+  const idFor = useIdFor();
+  const start = useApiMutation('POST /me/quick-games', {
+    onSuccess: ({ id }) => router.replace(`/tournaments/${id}/run`),
+    onError: (error) => showOnForm(form, error),
+  });
+
+  const submit = form.handleSubmit((values) => {
+    const { isHostPlaying, buyIn, hours, hasRebuys } = values;
+    const names = splitNames(values.names);
+    const chips = { startingChips: STARTING_CHIPS, anteType: 'none' as const };
+    const blindStructure = generateStructure({
+      ...chips,
+      hours,
+      chipValues: CHIP_VALUES,
+      players: names.length + Number(isHostPlaying),
+    });
+    const body = {
+      ...chips,
+      ...{ names, isHostPlaying, buyIn, currency, blindStructure },
+      id: idFor(values),
+      name: `${formatWeekday(Date.now(), 'long')} game`,
+      timeZone: deviceTimeZone(),
+      payoutPercents: null,
+      payoutUnit: usualPayoutUnit(buyIn, currency),
+      rebuy: hasRebuys ? { price: buyIn, chips: STARTING_CHIPS } : null,
+    };
+    start.mutate({ body });
+  });
+
+  return (
+    <Screen
+      title="Quick game"
+      footer={
+        <Button
+          label="Start"
+          icon={Play}
+          variant="primary"
+          disabled={!useIsOnline()}
+          isBusy={start.isPending}
+          onPress={submit}
+        />
+      }
+    >
+      <FormField
+        control={control}
+        name="names"
+        label="Who else is playing?"
+        placeholder="Jo, Vik, Carla"
+        multiline
+        autoFocus
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <ChoiceField
+        control={control}
+        name="isHostPlaying"
+        label="And you"
+        options={[
+          [true, 'Playing'],
+          [false, 'Only hosting'],
+        ]}
+      />
+      <FormField control={control} name="buyIn" label={`Buy-in (${currency})`} inputMode="decimal" selectTextOnFocus />
+      <ChoiceField control={control} name="hours" label="Length" options={HOURS} />
+      <ChoiceField
+        control={control}
+        name="hasRebuys"
+        label="Once out"
+        options={[
+          [true, 'May rebuy'],
+          [false, 'Stay out'],
+        ]}
+      />
+      <Text variant="caption" tone="muted">
+        Everyone starts with 5,000 in chips of 25, 100, 500 and 1,000. Blinds and prizes can be changed during play.
+      </Text>
+      <FormError message={form.formState.errors.root?.message} />
+    </Screen>
+  );
+}

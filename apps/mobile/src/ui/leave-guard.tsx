@@ -1,0 +1,21 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactNode, useState } from 'react';
+import { ConfirmDialog } from './confirm-dialog';
+
+/** Asks before a screen with unsaved changes is left, by any means of going back. */
+export function LeaveGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
+  const navigation = useNavigation();
+  const [leave, setLeave] = useState<(() => void) | null>(null);
+  usePreventRemove(hasChanges, ({ data }) => setLeave(() => () => navigation.dispatch(data.action)));
+  if (!leave) return null;
+  return (
+    <ConfirmDialog
+      title="Discard your changes?"
+      message="They have not been saved."
+      confirmLabel="Discard"
+      onConfirm={leave}
+      onClose={() => setLeave(null)}
+    />
+  );
+}
