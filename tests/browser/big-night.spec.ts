@@ -35,7 +35,10 @@ test('a 47-player night, from check-in to the cash-up', async ({ server, phone }
     await button(page, 'Check in all').click();
     await find(page, 'Jo');
     await button(page, 'Check in Jo as a guest').click();
-    await repeat({ playerCount: 41 }, guests.map((playerId) => ({ type: 'checkIn', playerId })));
+    await repeat(
+      { playerCount: 41 },
+      guests.map((playerId) => ({ type: 'checkIn', playerId })),
+    );
     await expect(text(page, 'Level 1 · 47 left')).toBeVisible();
     await openTab(page, 'Tables');
     await button(page, 'Draw seats').click();
@@ -51,7 +54,10 @@ test('a 47-player night, from check-in to the cash-up', async ({ server, phone }
     await expect(text(page, 'Bob is out in 47th')).toBeVisible();
     await find(page, 'Bob');
     await button(page, 'Re-enter: Bob').click();
-    await repeat({ entryCount: 48 }, extras.slice(0, 11).flatMap((playerId) => [out(playerId), { type: 'rebuy', playerId }]));
+    await repeat(
+      { entryCount: 48 },
+      extras.slice(0, 11).flatMap((playerId) => [out(playerId), { type: 'rebuy', playerId }]),
+    );
     await row(page, 'Ann').click();
     await button(page, 'Add-on · €10').click();
     await repeat({ chipsInPlay: 1_190_000 }, [
@@ -68,13 +74,17 @@ test('a 47-player night, from check-in to the cash-up', async ({ server, phone }
 
   await test.step('break a table', async () => {
     await repeat({ playersLeft: 47 }, extras.slice(0, 2).map(out));
-    await prompt(/^Break table/).getByRole('button').click();
+    await prompt(/^Break table/)
+      .getByRole('button')
+      .click();
     await button(page, 'Done').click();
     await expect(prompt(/^Break table/)).toBeHidden();
   });
 
   await test.step('Dan is knocked out for Dana, which is noticed one knockout later', async () => {
-    await expect.poll(async () => new Set((await night.view()).entries.flatMap(({ tableNo }) => tableNo ?? [])).size).toBe(5);
+    await expect
+      .poll(async () => new Set((await night.view()).entries.flatMap(({ tableNo }) => tableNo ?? [])).size)
+      .toBe(5);
     await repeat({ playersLeft: 45 }, extras.slice(2, 24).map(out));
     const { tableNo, seatNo } = await entryOf('Dan');
     await expect(text(page, '23 left')).toBeVisible();
@@ -98,7 +108,9 @@ test('a 47-player night, from check-in to the cash-up', async ({ server, phone }
 
   await test.step('balance the last two tables, and lose two on the bubble', async () => {
     await repeat({ playersLeft: 21 }, extras.slice(24, 35).map(out));
-    const others = (await night.view()).entries.filter(({ state, name }) => state === 'checkedIn' && !['Ida', 'Jon'].includes(name));
+    const others = (await night.view()).entries.filter(
+      ({ state, name }) => state === 'checkedIn' && !['Ida', 'Jon'].includes(name),
+    );
     const seats = [id.Ida, ...others.map(({ playerId }) => playerId), id.Jon].map((playerId, index) => ({
       playerId,
       tableNo: index < 6 ? 1 : 2,
@@ -119,14 +131,20 @@ test('a 47-player night, from check-in to the cash-up', async ({ server, phone }
     await tick(page, 'Knocked out by', 'Cy');
     await button(page, 'Record knockout').click();
     await expect(text(page, 'Ida and Jon tie for 9th')).toBeVisible();
-    for (const name of ['Ida', 'Jon']) await expect.poll(() => entryOf(name)).toMatchObject({ place: 9, tieSize: 2, winnings: 3000 });
+    for (const name of ['Ida', 'Jon'])
+      await expect.poll(() => entryOf(name)).toMatchObject({ place: 9, tieSize: 2, winnings: 3000 });
     await button(page, 'Redraw').click();
     await button(page, 'Done').click();
   });
 
   await test.step('a three-way ICM deal, and the cash-up', async () => {
-    const rest = (await night.view()).entries.filter(({ state, name }) => state === 'checkedIn' && !['Ann', 'Bob', 'Cy'].includes(name));
-    await repeat({ playersLeft: 8 }, rest.map(({ playerId }) => out(playerId)));
+    const rest = (await night.view()).entries.filter(
+      ({ state, name }) => state === 'checkedIn' && !['Ann', 'Bob', 'Cy'].includes(name),
+    );
+    await repeat(
+      { playersLeft: 8 },
+      rest.map(({ playerId }) => out(playerId)),
+    );
     await openTab(page, 'Cash');
     await button(page, 'Deals').click();
     for (const [name, stack] of Object.entries({ Ann: '745000', Bob: '447000', Cy: '298000' })) {
@@ -138,12 +156,18 @@ test('a 47-player night, from check-in to the cash-up', async ({ server, phone }
 
     await expect(page.getByRole('group', { name: 'Money in' })).toContainText('Money in€2,080');
     // Nobody was named for Eve’s knockout.
-    await expect(page.getByRole('group', { name: 'Money out' })).toHaveText('Money out€2,080Prizes won€1,785Bounties won€290Bounties with no winner named€5');
+    await expect(page.getByRole('group', { name: 'Money out' })).toHaveText(
+      'Money out€2,080Prizes won€1,785Bounties won€290Bounties with no winner named€5',
+    );
     await button(page, 'Mark paid: Ann').click();
     await expect(button(page, 'Mark paid: Ann')).toBeHidden();
     await expect.poll(night.view).toMatchObject({ status: 'finished' });
     const result = (await night.view()).entries.sort((a, b) => a.place - b.place);
-    expect(result.slice(0, 3).map(({ name, winnings }) => [name, winnings])).toEqual([['Ann', 42_000], ['Bob', 36_500], ['Cy', 32_000]]);
+    expect(result.slice(0, 3).map(({ name, winnings }) => [name, winnings])).toEqual([
+      ['Ann', 42_000],
+      ['Bob', 36_500],
+      ['Cy', 32_000],
+    ]);
     expect([result.at(-1).place, result.filter(({ isGuest }) => isGuest).length]).toEqual([47, 7]);
   });
 });

@@ -40,7 +40,11 @@ test('a director works offline through two levels and a reload, and every device
   const club = await createClub(server, ['Second']);
   const [second] = club.members;
   const { clubId, host } = club;
-  await host.api('PUT /clubs/:clubId/players/:playerId/role', { clubId, playerId: second.playerId, body: { role: 'staff' } });
+  await host.api('PUT /clubs/:clubId/players/:playerId/role', {
+    clubId,
+    playerId: second.playerId,
+    body: { role: 'staff' },
+  });
   const names = ['Ann', 'Bob', 'Cy', 'Dee', 'Eve', 'Fay', 'Gus', 'Hal'];
   const ids = await Promise.all(names.map(club.addGuest));
   const night = await createTournament(club);

@@ -33,7 +33,10 @@ const playRequest = z.discriminatedUnion('type', [
   seat.extend({ type: z.literal('seat'), playerId: id }),
   z.object({
     type: z.literal('drawSeats'),
-    seats: listOf(seat.extend({ playerId: id }), LIMITS.playersPerTournament),
+    seats: listOf(seat.extend({ playerId: id }), LIMITS.playersPerTournament).refine(
+      (seats) => new Set(seats.map(({ tableNo, seatNo }) => `${tableNo} ${seatNo}`)).size === seats.length,
+      'must not hold one seat twice',
+    ),
   }),
   z.object({ type: z.literal('lockSeat'), playerId: id, isLocked: z.boolean() }),
   knockout,

@@ -38,6 +38,8 @@ export interface Floor {
   settings: FloorSettings;
   clock: ClockAnchor;
   players: Map<PlayerId, FloorPlayer>;
+  /** By `seatKey`. Without it, a refold searches every player for every seating. */
+  occupants: Map<number, PlayerId>;
   playersLeft: number;
   /** Check-ins and re-entries. */
   entryCount: number;
@@ -60,6 +62,7 @@ export function emptyFloor(settings: FloorSettings): Floor {
     settings,
     clock: readyClock(settings.blindStructure),
     players: new Map(),
+    occupants: new Map(),
     playersLeft: 0,
     entryCount: 0,
     taken: { amount: 0, pool: 0, fee: 0, bounty: 0, chips: 0 },
@@ -74,9 +77,17 @@ export function emptyFloor(settings: FloorSettings): Floor {
 }
 
 /** Enough of a copy for the fold, which replaces nested values and never edits them. */
-export const copyFloor = (floor: Floor): Floor => ({ ...floor, players: new Map(floor.players) });
+export const copyFloor = (floor: Floor): Floor => ({
+  ...floor,
+  players: new Map(floor.players),
+  occupants: new Map(floor.occupants),
+});
+
+export const seatKey = ({ tableNo, seatNo }: Seat): number => tableNo * 100 + seatNo;
 
 export function updatePlayer(floor: Floor, player: FloorPlayer, changes: Partial<FloorPlayer>): void {
+  if (changes.seat !== undefined && player.seat) floor.occupants.delete(seatKey(player.seat));
+  if (changes.seat) floor.occupants.set(seatKey(changes.seat), player.id);
   floor.players.set(player.id, { ...player, ...changes });
 }
 

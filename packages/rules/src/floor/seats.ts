@@ -1,13 +1,10 @@
 import { countFromOne, pickOne, type Random } from '../lists';
 import type { PlayerId, Seat, Seating } from './actions';
-import { type Floor, type FloorPlayer, updatePlayer } from './floor';
+import { type Floor, type FloorPlayer, seatKey, updatePlayer } from './floor';
 import type { Refusal } from './refusal';
 
-export function occupantOf(floor: Floor, { tableNo, seatNo }: Seat): FloorPlayer | undefined {
-  for (const player of floor.players.values()) {
-    if (player.seat?.tableNo === tableNo && player.seat.seatNo === seatNo) return player;
-  }
-  return undefined;
+export function occupantOf(floor: Floor, seat: Seat): FloorPlayer | undefined {
+  return floor.players.get(floor.occupants.get(seatKey(seat)) ?? '');
 }
 
 /**

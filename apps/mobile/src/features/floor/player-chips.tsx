@@ -21,11 +21,17 @@ export function PlayerChips({ label, playerIds, chosen, onPick }: Props): ReactN
   const [search, setSearch] = useState('');
   const found = playerIds.filter((id) => matches(nameOf(id), search)).slice(0, SHOWN);
   const shown = [...(chosen ?? []).filter((id) => !found.includes(id)), ...found];
+
+  function tick(id: string): void {
+    setSearch('');
+    onPick(id);
+  }
+
   return (
     <Chips label={label}>
       {shown.map((id) =>
         chosen ? (
-          <Chip key={id} role="checkbox" label={nameOf(id)} isChosen={chosen.includes(id)} onPress={() => onPick(id)} />
+          <Chip key={id} role="checkbox" label={nameOf(id)} isChosen={chosen.includes(id)} onPress={() => tick(id)} />
         ) : (
           <Button key={id} label={nameOf(id)} onPress={() => onPick(id)} />
         ),

@@ -151,6 +151,12 @@ test('one malformed action does not hold up the rest', async () => {
   expect(outbox.queue).toMatchObject([{ request: { type: 'seat' }, refusal: expect.stringContaining('250') }]);
 });
 
+test('a draw that gives one seat to two players is refused', async () => {
+  const { act } = await offlineNight();
+  const seats = [ann, bob].map((playerId) => ({ playerId, tableNo: 1, seatNo: 1 }));
+  await expect(act({ type: 'drawSeats', seats })).rejects.toThrow('one seat twice');
+});
+
 test('the price is the one shown, though it has been edited since', async () => {
   const { tap, edit, view, reconnect } = await offlineNight({ addOn: { price: 500, chips: 1 } });
   await edit({ addOn: { price: 900, chips: 1 } });

@@ -67,14 +67,16 @@ function DealForm(): ReactNode {
         onChange={(text) => setDraft({ ...draft, playFor: text })}
       />
       <Chips label="Round to">
-        {[...units].map((unit) => (
-          <Chip
-            key={unit}
-            label={money(unit)}
-            isChosen={unit === draft.unit}
-            onPress={() => setDraft({ ...draft, unit })}
-          />
-        ))}
+        {[...units]
+          .sort((a, b) => a - b)
+          .map((unit) => (
+            <Chip
+              key={unit}
+              label={money(unit)}
+              isChosen={unit === draft.unit}
+              onPress={() => setDraft({ ...draft, unit })}
+            />
+          ))}
       </Chips>
       <DealTable options={options} method={method} onChoose={choose} />
       {method === 'Custom' &&
