@@ -50,13 +50,31 @@ CREATE TABLE "actions" (
 	CONSTRAINT "one_action_per_id" UNIQUE("tournament_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "adjustments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"league_id" uuid NOT NULL,
+	"player_id" uuid NOT NULL,
+	"points" double precision NOT NULL,
+	"reason" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "league_members" (
+	"league_id" uuid NOT NULL,
+	"player_id" uuid NOT NULL,
+	"is_on_table" boolean NOT NULL,
+	CONSTRAINT "league_members_league_id_player_id_pk" PRIMARY KEY("league_id","player_id")
+);
+--> statement-breakpoint
 CREATE TABLE "leagues" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"club_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"season_start" date NOT NULL,
 	"season_end" date NOT NULL,
-	"points_table" jsonb NOT NULL
+	"points_table" jsonb NOT NULL,
+	"formula" text,
+	"best_of" integer
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -124,6 +142,7 @@ CREATE TABLE "tournaments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"club_id" uuid NOT NULL,
 	"league_id" uuid,
+	"points_multiplier" double precision DEFAULT 1 NOT NULL,
 	"name" text NOT NULL,
 	"starts_at" timestamp (3) with time zone NOT NULL,
 	"capacity" integer NOT NULL,
@@ -144,6 +163,10 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "players" ADD CONSTRAINT "players_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "players" ADD CONSTRAINT "players_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "actions" ADD CONSTRAINT "actions_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "adjustments" ADD CONSTRAINT "adjustments_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "adjustments" ADD CONSTRAINT "adjustments_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "league_members" ADD CONSTRAINT "league_members_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "league_members" ADD CONSTRAINT "league_members_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leagues" ADD CONSTRAINT "leagues_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -159,6 +182,7 @@ ALTER TABLE "tournaments" ADD CONSTRAINT "tournaments_league_id_leagues_id_fk" F
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_player_per_user_and_club" ON "players" USING btree ("user_id","club_id");--> statement-breakpoint
 CREATE INDEX "players_club_id_index" ON "players" USING btree ("club_id");--> statement-breakpoint
+CREATE INDEX "adjustments_league_id_index" ON "adjustments" USING btree ("league_id");--> statement-breakpoint
 CREATE INDEX "leagues_club_id_index" ON "leagues" USING btree ("club_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_id_index" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "results_player_id_index" ON "results" USING btree ("player_id");--> statement-breakpoint

@@ -2,6 +2,7 @@ import { accountEndpoints } from './accounts';
 import { clubEndpoints } from './clubs';
 import { fileEndpoints } from './files';
 import { floorEndpoints } from './floor';
+import { leagueEndpoints } from './leagues';
 import { notificationEndpoints } from './notifications';
 import { passEndpoints } from './pass';
 import { quickGameEndpoints } from './quick-game';
@@ -15,6 +16,7 @@ export const endpoints = {
   ...clubEndpoints,
   ...fileEndpoints,
   ...floorEndpoints,
+  ...leagueEndpoints,
   ...notificationEndpoints,
   ...passEndpoints,
   ...quickGameEndpoints,

@@ -6,6 +6,7 @@ export * from './events';
 export * from './fields';
 export * from './files';
 export * from './floor';
+export * from './leagues';
 export * from './notifications';
 export * from './pass';
 export * from './quick-game';

@@ -11,7 +11,13 @@ const result = z.object({
   fieldSize: z.int(),
   buyIn: z.int(),
   winnings: z.int(),
+  bounties: z.int(),
+  spent: z.int().describe('With rebuys and add-ons'),
   currency: z.string(),
+  clubId: id,
+  clubName: z.string(),
+  leagueId: id.nullable(),
+  leagueName: z.string().nullable(),
 });
 export type Result = z.infer<typeof result>;
 

@@ -1,6 +1,7 @@
 export * from './clock';
 export * from './files';
 export * from './floor';
+export * from './leagues';
 export * from './limits';
 export * from './lists';
 export * from './money';

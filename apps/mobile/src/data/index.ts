@@ -11,5 +11,5 @@ export { beginSession, canChooseServer, endSession, linkTo, setServerUrl, useSes
 export { onSignOut, signOut, signOutWarnings } from './sign-out';
 export { useDataReady } from './start';
 export { useTournament } from './tournament';
-export { amountOf, decimal, textWithin, useTypedForm, wholeWithin } from './typed-fields';
+export { amountOf, decimal, optional, textWithin, useTypedForm, wholeWithin } from './typed-fields';
 export { moneyAsTyped, readMoney, readWhole } from './typed-numbers';

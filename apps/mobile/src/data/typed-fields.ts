@@ -45,3 +45,7 @@ export const amountOf = (currency: string): NumberSchema<number> =>
 
 export const decimal = (message: string): NumberSchema<number> =>
   typed((text) => Number(text.replace(',', '.').replace('%', '')), null, message);
+
+/** Blank is null. */
+export const optional = (schema: NumberSchema<number>): NumberSchema<number | null> =>
+  schema.transform((value, typed) => (String(typed).trim() === '' ? null : value)).nullable();

@@ -1,6 +1,7 @@
 export { Avatar } from './avatar';
 export { Button, IconButton, Touchable } from './button';
 export { Card, Row, Section } from './card';
+export { Chart, PlaceChart } from './chart';
 export { Chip, Chips, Segments } from './choices';
 export { ConfirmDialog } from './confirm-dialog';
 export { DateTimeField, DayField } from './date-field';

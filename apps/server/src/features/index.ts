@@ -3,6 +3,7 @@ import { accountsFeature } from './accounts';
 import { clubsFeature } from './clubs';
 import { filesFeature } from './files';
 import { floorFeature } from './floor';
+import { leaguesFeature } from './leagues';
 import { notificationsFeature } from './notifications';
 import { passFeature } from './pass';
 import { quickGameFeature } from './quick-game';
@@ -16,6 +17,7 @@ export const FEATURES: Feature[] = [
   clubsFeature,
   filesFeature,
   floorFeature,
+  leaguesFeature,
   notificationsFeature,
   passFeature,
   quickGameFeature,

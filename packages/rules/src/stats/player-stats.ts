@@ -13,3 +13,26 @@ export function playerStats(results: readonly { place: number; winnings: Money }
     averageFinish: sum(results.map(({ place }) => place)) / results.length,
   };
 }
+
+export interface MoneyRecord {
+  currency: string;
+  biggestPrize: Money;
+  spent: Money;
+  /** Prizes and bounties less what was spent, after each tournament in turn. */
+  netOverTime: Money[];
+}
+
+/** One record for each currency, the most played first, since their amounts cannot be added or compared. */
+export function moneyRecords(
+  oldestFirst: readonly { currency: string; winnings: Money; bounties: Money; spent: Money }[],
+): MoneyRecord[] {
+  const records = new Map<string, MoneyRecord>();
+  for (const { currency, winnings, bounties, spent } of oldestFirst) {
+    const record = records.get(currency) ?? { currency, biggestPrize: 0, spent: 0, netOverTime: [] };
+    record.biggestPrize = Math.max(record.biggestPrize, winnings);
+    record.spent += spent;
+    record.netOverTime.push((record.netOverTime.at(-1) ?? 0) + winnings + bounties - spent);
+    records.set(currency, record);
+  }
+  return [...records.values()].sort((a, b) => b.netOverTime.length - a.netOverTime.length);
+}

@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ComponentType, type ReactNode, useState } from 'react';
 import { LoadedScreen, useApiQuery, useLiveGroup } from '../../data';
 import { Screen, Segments } from '../../ui';
+import { LeaguesTab } from '../leagues';
 import { MembersTab, ROLE_NAMES } from '../members';
 import { ClubMenu } from './club-menu';
 import { ScheduleTab } from './schedule-tab';
@@ -11,6 +12,7 @@ import { ScheduleTab } from './schedule-tab';
 /** Each scrolls by itself. */
 const TABS = {
   Schedule: ScheduleTab,
+  Leagues: LeaguesTab,
   Members: MembersTab,
 } satisfies Record<string, ComponentType<{ club: Club }>>;
 

@@ -8,12 +8,10 @@ import {
   PLANNING_LIMITS,
   usualPayoutUnit,
 } from '@poker/rules';
-import { array, boolean, type InferType, type NumberSchema, number, object, string } from 'yup';
-import { amountOf, decimal, textWithin, wholeWithin } from '../../data';
+import { array, boolean, type InferType, number, object, string } from 'yup';
+import { amountOf, decimal, optional, textWithin, wholeWithin } from '../../data';
 
 const chips = wholeWithin(LIMITS.chips, 0);
-const optional = (schema: NumberSchema<number>): NumberSchema<number | null> =>
-  schema.transform((value, typed) => (String(typed).trim() === '' ? null : value)).nullable();
 
 const levelsSchema = array(
   object({

@@ -1,6 +1,17 @@
-import { date, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { primaryId } from '../columns';
-import { clubs } from './clubs';
+import {
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { createdAt, primaryId } from '../columns';
+import { clubs, players } from './clubs';
 
 export const leagues = pgTable(
   'leagues',
@@ -13,6 +24,36 @@ export const leagues = pgTable(
     seasonStart: date().notNull(),
     seasonEnd: date().notNull(),
     pointsTable: jsonb().$type<number[]>().notNull(),
+    formula: text(),
+    bestOf: integer(),
   },
   (table) => [index().on(table.clubId)],
+);
+
+const leagueAndPlayer = () => ({
+  leagueId: uuid()
+    .notNull()
+    .references(() => leagues.id, { onDelete: 'cascade' }),
+  playerId: uuid()
+    .notNull()
+    .references(() => players.id, { onDelete: 'cascade' }),
+});
+
+/** Those who pressed Join or Leave. Anyone else is on the table once they have played. */
+export const leagueMembers = pgTable(
+  'league_members',
+  { ...leagueAndPlayer(), isOnTable: boolean().notNull() },
+  (table) => [primaryKey({ columns: [table.leagueId, table.playerId] })],
+);
+
+export const adjustments = pgTable(
+  'adjustments',
+  {
+    id: primaryId(),
+    ...leagueAndPlayer(),
+    points: doublePrecision().notNull(),
+    reason: text().notNull(),
+    createdAt: createdAt(),
+  },
+  (table) => [index().on(table.leagueId)],
 );

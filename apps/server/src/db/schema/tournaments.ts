@@ -1,6 +1,17 @@
 import { FLOOR_STATES, type FloorSettings, type FloorSummary, REGISTRATIONS, TOURNAMENT_STATUSES } from '@poker/rules';
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { createdAt, instant, money, primaryId } from '../columns';
 import { clubs, players } from './clubs';
 import { leagues } from './leagues';
@@ -13,6 +24,7 @@ export const tournaments = pgTable(
       .notNull()
       .references(() => clubs.id, { onDelete: 'cascade' }),
     leagueId: uuid().references(() => leagues.id, { onDelete: 'set null' }),
+    pointsMultiplier: doublePrecision().notNull().default(1),
     name: text().notNull(),
     startsAt: instant().notNull(),
     capacity: integer().notNull(),

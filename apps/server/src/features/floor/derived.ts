@@ -61,6 +61,7 @@ export async function saveDerived(
 
   if (was.status === 'finished' || summary.status === 'finished') {
     await replaceResults(tx, id, summary.status === 'finished' ? resultRows(entriesNow) : []);
+    await announceStale(tx, `club:${clubId}`, 'GET /me/results', 'GET /leagues/:leagueId/standings');
   }
   if (isEdited || hasNewStatus) {
     await announceStale(

@@ -1,7 +1,8 @@
 import type { Result } from '@poker/contract';
 import { desc, eq, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { players } from '../../db/schema/clubs';
+import { clubs, players } from '../../db/schema/clubs';
+import { leagues } from '../../db/schema/leagues';
 import { results } from '../../db/schema/results';
 import { tournaments } from '../../db/schema/tournaments';
 
@@ -17,10 +18,18 @@ export async function listResults(db: Db, userId: string): Promise<Result[]> {
       tieSize: results.tieSize,
       fieldSize: results.fieldSize,
       winnings: results.winnings,
+      bounties: results.bounties,
+      spent: results.spent,
+      clubId: clubs.id,
+      clubName: clubs.name,
+      leagueId: leagues.id,
+      leagueName: leagues.name,
     })
     .from(results)
     .innerJoin(players, eq(players.id, results.playerId))
     .innerJoin(tournaments, eq(tournaments.id, results.tournamentId))
+    .innerJoin(clubs, eq(clubs.id, tournaments.clubId))
+    .leftJoin(leagues, eq(leagues.id, tournaments.leagueId))
     .where(eq(players.userId, userId))
     .orderBy(desc(tournaments.startsAt));
   return rows.map((row) => ({ ...row, startsAt: row.startsAt.toISOString() }));

@@ -1,0 +1,1 @@
+export { EditLeagueScreen as default } from '../../../features/leagues';

@@ -1,0 +1,103 @@
+import type { LeagueRow, LeagueTable } from '@poker/contract';
+import { formatPoints, hasRole, ordinal } from '@poker/rules';
+import { router, useLocalSearchParams } from 'expo-router';
+import { Pencil, Trophy } from 'lucide-react-native';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { LoadedScreen, useApiMutation, useApiQuery, useIsOnline, useLiveGroup } from '../../data';
+import { Button, Card, EmptyState, IconButton, LongList, Pill, PlaceChart, Row, Screen, Text } from '../../ui';
+import { Podium } from './podium';
+import { PointsSheet } from './points-sheet';
+import { StandingRow, trendBadge } from './standing-row';
+
+export function LeagueScreen(): ReactNode {
+  const { leagueId } = useLocalSearchParams<{ leagueId: string }>();
+  return (
+    <LoadedScreen title="League" query={useApiQuery('GET /leagues/:leagueId/standings', { leagueId })}>
+      {(table) => <League table={table} />}
+    </LoadedScreen>
+  );
+}
+
+function League({ table }: { table: LeagueTable }): ReactNode {
+  const { league, rounds, items, me } = table;
+  const leagueId = league.id;
+  useLiveGroup(`club:${league.clubId}`);
+  const [openId, setOpenId] = useState<string>();
+  const mine = items.find(({ playerId }) => playerId === me.playerId);
+  const opened = items.find(({ playerId }) => playerId === openId);
+  const membership = useApiMutation(`${mine ? 'DELETE' : 'PUT'} /leagues/:leagueId/membership`);
+  const isStaff = hasRole(me.role, 'staff');
+  const played = rounds.filter(({ isFinished }) => isFinished).length;
+  const scorers = items.filter(({ points }) => points > 0);
+
+  const actions = (
+    <>
+      {isStaff && (
+        <IconButton label="Edit league" icon={Pencil} onPress={() => router.push(`/leagues/${leagueId}/edit`)} />
+      )}
+      <Button
+        label={mine ? 'Leave' : 'Join'}
+        variant={mine ? 'secondary' : 'primary'}
+        disabled={!useIsOnline()}
+        isBusy={membership.isPending}
+        onPress={() => membership.mutate({ leagueId })}
+      />
+    </>
+  );
+  const header = (
+    <>
+      {scorers.length > 0 ? (
+        <Podium rows={scorers} />
+      ) : (
+        <EmptyState
+          icon={Trophy}
+          title="No points yet"
+          message="Everyone who plays one of the league’s tournaments is on the table."
+        />
+      )}
+      {mine && <MySeason mine={mine} table={table} />}
+    </>
+  );
+  const subtitle = [
+    played > 0 ? `Round ${played} of ${rounds.length}` : 'Not started',
+    league.bestOf && `Best ${league.bestOf} count`,
+  ];
+  return (
+    <Screen
+      title={league.name}
+      subtitle={subtitle.filter(Boolean).join(' · ')}
+      parent={`/clubs/${league.clubId}`}
+      actions={actions}
+      holdsList
+    >
+      <LongList items={items} keyOf={({ playerId }) => playerId} header={header}>
+        {(row) => <StandingRow row={row} isMe={row === mine} onPress={() => setOpenId(row.playerId)} />}
+      </LongList>
+      {opened && (
+        <PointsSheet leagueId={leagueId} row={opened} isStaff={isStaff} onClose={() => setOpenId(undefined)} />
+      )}
+    </Screen>
+  );
+}
+
+function MySeason({ mine, table: { items, me } }: { mine: LeagueRow; table: LeagueTable }): ReactNode {
+  const above = items.filter(({ points }) => points > mine.points).at(-1);
+  const gap = above && ` · ${formatPoints(above.points - mine.points)} behind ${ordinal(above.rank)}`;
+  return (
+    <Card role="group" aria-label="My season" style={{ gap: 4 }}>
+      <Row>
+        <View style={{ flex: 1, gap: 2 }}>
+          <Text variant="label" tone="muted">
+            My season
+          </Text>
+          <Text variant="caption" tone="muted">
+            <Text variant="figure">{ordinal(mine.rank)}</Text> {formatPoints(mine.points)} pts{gap}
+          </Text>
+        </View>
+        {mine.trend !== 0 && <Pill {...trendBadge(mine.trend)} />}
+      </Row>
+      {me.ranksByRound.length > 1 && <PlaceChart label="Position after each round" places={me.ranksByRound} />}
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import type { Club } from '@poker/contract';
+import { hasRole } from '@poker/rules';
+import { router } from 'expo-router';
+import { Plus, Trophy } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { Loaded, useApiQuery } from '../../data';
+import { Button, dateOfDay, EmptyState, formatDay, ListItem, LongList } from '../../ui';
+
+export function LeaguesTab({ club }: { club: Club }): ReactNode {
+  const create = hasRole(club.role, 'staff') && (
+    <Button label="New league" icon={Plus} onPress={() => router.push(`/clubs/${club.id}/new-league`)} />
+  );
+  return (
+    <Loaded query={useApiQuery('GET /clubs/:clubId/leagues', { clubId: club.id })}>
+      {({ items }) => (
+        <LongList
+          items={items}
+          keyOf={({ id }) => id}
+          header={
+            items.length === 0 && (
+              <EmptyState
+                icon={Trophy}
+                title="No leagues yet"
+                message="A league adds up points over a season of tournaments."
+              />
+            )
+          }
+          footer={create}
+        >
+          {({ id, name, seasonStart, seasonEnd }) => (
+            <ListItem
+              role="link"
+              icon={Trophy}
+              title={name}
+              detail={`${formatDay(dateOfDay(seasonStart))} – ${formatDay(dateOfDay(seasonEnd))}`}
+              onPress={() => router.push(`/leagues/${id}`)}
+            />
+          )}
+        </LongList>
+      )}
+    </Loaded>
+  );
+}

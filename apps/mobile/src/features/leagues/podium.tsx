@@ -1,0 +1,54 @@
+import type { LeagueRow } from '@poker/contract';
+import { formatPoints, ordinal } from '@poker/rules';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Avatar, FIXED, Row, Text, useColors } from '../../ui';
+
+const STEP_HEIGHTS = [92, 66, 48];
+
+export function Podium({ rows: [first, second, third] }: { rows: LeagueRow[] }): ReactNode {
+  return (
+    <Row role="group" aria-label="Podium" style={{ alignItems: 'flex-end', gap: 8 }}>
+      <Step row={second} />
+      <Step row={first} />
+      <Step row={third} />
+    </Row>
+  );
+}
+
+function Step({ row }: { row: LeagueRow | undefined }): ReactNode {
+  const { raised, text } = useColors();
+  if (!row) return <View style={{ flex: 1 }} />;
+  const [isTop, points] = [row.rank === 1, `${formatPoints(row.points)} pts`];
+  const block = { height: STEP_HEIGHTS[row.rank - 1], backgroundColor: isTop ? FIXED.brass : raised };
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${ordinal(row.rank)}: ${row.name}, ${points}`}
+      style={{ flex: 1, alignItems: 'center', gap: 2 }}
+    >
+      <Avatar name={row.name} size={isTop ? 60 : 48} />
+      <Text variant="strong" numberOfLines={1} style={{ marginTop: 4 }}>
+        {row.name}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {points}
+      </Text>
+      <View
+        style={[
+          block,
+          { alignSelf: 'stretch', marginTop: 6, paddingTop: 6, borderTopLeftRadius: 12, borderTopRightRadius: 12 },
+        ]}
+      >
+        <Text
+          variant="title"
+          allowFontScaling={false}
+          style={{ textAlign: 'center', color: isTop ? FIXED.onBrass : text }}
+        >
+          {row.rank}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,111 @@
+import type { LeagueRow } from '@poker/contract';
+import { formatPoints, LEAGUE_LIMITS, ordinal } from '@poker/rules';
+import { Trash2 } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { object } from 'yup';
+import { decimal, Loaded, newId, showOnForm, textWithin, useApiMutation, useApiQuery, useTypedForm } from '../../data';
+import {
+  Button,
+  Disclosure,
+  FormError,
+  FormField,
+  formatDay,
+  IconButton,
+  ListItem,
+  Row,
+  Sheet,
+  Text,
+  Tile,
+} from '../../ui';
+
+interface Props {
+  leagueId: string;
+  row: LeagueRow;
+  isStaff: boolean;
+  onClose: () => void;
+}
+
+export function PointsSheet({ leagueId, row: { playerId, name, points }, isStaff, onClose }: Props): ReactNode {
+  const origin = useApiQuery('GET /leagues/:leagueId/players/:playerId', { leagueId, playerId });
+  const withdraw = useApiMutation('DELETE /leagues/:leagueId/adjustments/:adjustmentId');
+  return (
+    <Sheet title={`${name} · ${formatPoints(points)} pts`} onClose={onClose}>
+      <Loaded query={origin}>
+        {({ results, adjustments }) => (
+          <View>
+            {results.length + adjustments.length === 0 && <Text tone="muted">No rounds played yet.</Text>}
+            {results.map((result) => {
+              const notes = [
+                result.multiplier !== 1 && `× ${result.multiplier}`,
+                !result.counts && 'not among the best',
+                result.hasFault && 'the formula has no answer',
+              ];
+              return (
+                <ListItem
+                  key={result.tournamentId}
+                  leading={<Tile figure={ordinal(result.place)} />}
+                  title={result.name}
+                  detail={[formatDay(result.startsAt), `${result.players} players`, ...notes]
+                    .filter(Boolean)
+                    .join(' · ')}
+                  trailing={
+                    <Text variant="strong" tone={result.counts ? 'text' : 'muted'}>
+                      {formatPoints(result.points)}
+                    </Text>
+                  }
+                />
+              );
+            })}
+            {adjustments.map(({ id, reason, points: change }) => (
+              <ListItem
+                key={id}
+                title={reason}
+                detail="Adjustment"
+                trailing={
+                  <Row style={{ gap: 0 }}>
+                    {isStaff && (
+                      <IconButton
+                        label={`Withdraw ${reason}`}
+                        icon={Trash2}
+                        onPress={() => withdraw.mutate({ leagueId, adjustmentId: id })}
+                      />
+                    )}
+                    <Text variant="strong">{formatPoints(change)}</Text>
+                  </Row>
+                }
+              />
+            ))}
+          </View>
+        )}
+      </Loaded>
+      {isStaff && <AdjustForm leagueId={leagueId} playerId={playerId} />}
+    </Sheet>
+  );
+}
+
+const schema = object({
+  points: decimal('Enter points, such as 5 or -2.5.'),
+  reason: textWithin(LEAGUE_LIMITS.reason),
+});
+
+function AdjustForm({ leagueId, playerId }: { leagueId: string; playerId: string }): ReactNode {
+  const form = useTypedForm(schema, { id: newId(), points: '', reason: '' });
+  const adjust = useApiMutation('POST /leagues/:leagueId/adjustments', {
+    onSuccess: () => form.reset({ id: newId(), points: '', reason: '' }),
+    onError: (error) => showOnForm(form, error),
+  });
+  return (
+    <Disclosure title="Adjust points">
+      <FormField control={form.control} name="points" label="Points to add, or negative to take" />
+      <FormField control={form.control} name="reason" label="Reason" />
+      <FormError message={form.formState.errors.root?.message} />
+      <Button
+        label="Adjust"
+        variant="primary"
+        isBusy={adjust.isPending}
+        onPress={form.handleSubmit((body) => adjust.mutate({ leagueId, body: { ...body, playerId } }))}
+      />
+    </Disclosure>
+  );
+}

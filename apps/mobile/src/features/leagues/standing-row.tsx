@@ -1,0 +1,48 @@
+import type { LeagueRow } from '@poker/contract';
+import { formatPoints } from '@poker/rules';
+import type { ReactNode } from 'react';
+import { Avatar, ListItem, Row, Text, type Tone } from '../../ui';
+
+export function trendBadge(trend: LeagueRow['trend']): { label: string; tone: Tone } {
+  if (trend === 'new') return { label: 'New', tone: 'info' };
+  if (trend === 0) return { label: '–', tone: 'muted' };
+  return trend > 0 ? { label: `▲ ${trend}`, tone: 'good' } : { label: `▼ ${-trend}`, tone: 'bad' };
+}
+
+export function StandingRow({
+  row,
+  isMe,
+  onPress,
+}: {
+  row: LeagueRow;
+  isMe?: boolean;
+  onPress?: () => void;
+}): ReactNode {
+  const tone = isMe ? 'accent' : undefined;
+  const trend = trendBadge(row.trend);
+  return (
+    <ListItem
+      title={isMe ? `${row.name} (you)` : row.name}
+      tone={tone}
+      onPress={onPress}
+      leading={
+        <Row style={{ gap: 6 }}>
+          <Text variant="strong" tone={tone} style={{ minWidth: 22 }}>
+            {row.rank}
+          </Text>
+          <Avatar name={row.name} size={32} />
+        </Row>
+      }
+      trailing={
+        <Row style={{ gap: 8 }}>
+          <Text variant="caption" tone={trend.tone}>
+            {trend.label}
+          </Text>
+          <Text variant="strong" style={{ minWidth: 36, textAlign: 'right', fontVariant: ['tabular-nums'] }}>
+            {formatPoints(row.points)}
+          </Text>
+        </Row>
+      }
+    />
+  );
+}

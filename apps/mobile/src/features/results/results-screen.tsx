@@ -1,0 +1,103 @@
+import type { Result } from '@poker/contract';
+import { formatMoney, ordinal, plural } from '@poker/rules';
+import { router, useFocusEffect } from 'expo-router';
+import { Trophy } from 'lucide-react-native';
+import { type ReactNode, useCallback, useState } from 'react';
+import { Loaded, refresh, useApiQuery } from '../../data';
+import { Button, Chip, Chips, EmptyState, formatDay, ListItem, LongList, Screen, Text, Tile } from '../../ui';
+import { Stats } from './stats';
+
+export function ResultsScreen(): ReactNode {
+  useFocusEffect(useCallback(() => void refresh('GET /me/results'), []));
+  return (
+    <Screen title="Results" isTab holdsList>
+      <Loaded query={useApiQuery('GET /me/results')}>{({ items }) => <Results all={items} />}</Loaded>
+    </Screen>
+  );
+}
+
+function Results({ all }: { all: Result[] }): ReactNode {
+  const [clubId, setClubId] = useState<string | null>(null);
+  const [leagueId, setLeagueId] = useState<string | null>(null);
+  const inClub = all.filter((result) => clubId === null || result.clubId === clubId);
+  const shown = inClub.filter((result) => leagueId === null || result.leagueId === leagueId);
+
+  function chooseClub(id: string | null): void {
+    setClubId(id);
+    setLeagueId(null);
+  }
+
+  const header = (
+    <>
+      <Filter
+        label="Club"
+        options={new Map(all.map((result) => [result.clubId, result.clubName]))}
+        value={clubId}
+        onChange={chooseClub}
+      />
+      <Filter
+        label="Season"
+        options={new Map(inClub.map((result) => [result.leagueId, result.leagueName]))}
+        value={leagueId}
+        onChange={setLeagueId}
+      />
+      <Stats results={shown} />
+      {all.length === 0 && (
+        <EmptyState icon={Trophy} title="No results yet" message="Each tournament that you finish will be listed here.">
+          <Button label="Find a tournament" variant="primary" onPress={() => router.navigate('/')} />
+        </EmptyState>
+      )}
+    </>
+  );
+  return (
+    <LongList items={shown} keyOf={({ tournamentId }) => tournamentId} header={header}>
+      {(result) => <ResultRow result={result} />}
+    </LongList>
+  );
+}
+
+interface FilterProps {
+  label: string;
+  options: Map<string | null, string | null>;
+  value: string | null;
+  onChange: (id: string | null) => void;
+}
+
+/** Shown only when it could hide something. */
+function Filter({ label, options, value, onChange }: FilterProps): ReactNode {
+  if (options.size < 2 && value === null) return null;
+  return (
+    <Chips label={label}>
+      <Chip label="All" isChosen={value === null} onPress={() => onChange(null)} />
+      {[...options].map(
+        ([id, name]) => name && <Chip key={id} label={name} isChosen={id === value} onPress={() => onChange(id)} />,
+      )}
+    </Chips>
+  );
+}
+
+function ResultRow({ result }: { result: Result }): ReactNode {
+  const { currency, winnings, bounties, buyIn, spent } = result;
+  const facts = [
+    formatDay(result.startsAt),
+    plural(result.fieldSize, 'player'),
+    `${formatMoney(buyIn, currency)} buy-in`,
+    spent !== buyIn && `${formatMoney(spent, currency)} spent`,
+    bounties > 0 && `${formatMoney(bounties, currency)} in bounties`,
+    result.tieSize > 1 && 'tied',
+  ];
+  return (
+    <ListItem
+      role="link"
+      leading={<Tile figure={ordinal(result.place)} tone={winnings > 0 ? 'accent' : 'text'} />}
+      title={result.name}
+      detail={facts.filter(Boolean).join(' · ')}
+      trailing={
+        <Text variant="strong" tone={winnings > 0 ? 'good' : 'muted'}>
+          {formatMoney(winnings, currency)}
+        </Text>
+      }
+      onPress={() => router.push(`/tournaments/${result.tournamentId}`)}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import type { Result } from '@poker/contract';
+import { formatMoney, fromWholeUnits, type MoneyRecord, moneyRecords, playerStats } from '@poker/rules';
+import type { ReactNode } from 'react';
+import { Card, Chart, PlaceChart, Row, StatTiles, Text } from '../../ui';
+
+const FORM_LENGTH = 10;
+
+/** `results` are latest first. */
+export function Stats({ results }: { results: Result[] }): ReactNode {
+  const oldestFirst = [...results].reverse();
+  const { itmPercent, averageFinish } = playerStats(results);
+  const records = moneyRecords(oldestFirst);
+  const prizes = records
+    .filter(({ biggestPrize }) => biggestPrize > 0)
+    .map(({ biggestPrize, currency }) => formatMoney(biggestPrize, currency));
+  const form = oldestFirst.slice(-FORM_LENGTH).map(({ place }) => place);
+  return (
+    <>
+      <StatTiles
+        stats={{
+          'Best prize': prizes.join(' · ') || '–',
+          'In the money': itmPercent === null ? '–' : `${Math.round(itmPercent)}%`,
+          'Avg finish': averageFinish?.toFixed(1) ?? '–',
+        }}
+      />
+      {form.length > 1 && (
+        <Card style={{ gap: 4 }}>
+          <Text variant="label" tone="muted">
+            Form · last {form.length} finishes
+          </Text>
+          <PlaceChart label="Places, oldest first" places={form} />
+        </Card>
+      )}
+      {records.map((record) => record.spent > 0 && <Net key={record.currency} record={record} />)}
+    </>
+  );
+}
+
+function Net({ record: { currency, spent, netOverTime } }: { record: MoneyRecord }): ReactNode {
+  const net = netOverTime.at(-1) ?? 0;
+  const step = fromWholeUnits(10, currency);
+  const range: [number, number] = [
+    Math.floor(Math.min(0, ...netOverTime) / step) * step,
+    Math.ceil(Math.max(1, ...netOverTime) / step) * step,
+  ];
+  return (
+    <Card style={{ gap: 4 }}>
+      <Text variant="label" tone="muted">
+        Net result
+      </Text>
+      <Row style={{ flexWrap: 'wrap', rowGap: 0, alignItems: 'baseline' }}>
+        <Text variant="figure" tone={net < 0 ? 'bad' : 'good'}>
+          {`${net > 0 ? '+' : ''}${formatMoney(net, currency)}`}
+        </Text>
+        <Text variant="caption" tone="muted">
+          after {formatMoney(spent, currency)} spent
+        </Text>
+      </Row>
+      {netOverTime.length > 1 && (
+        <Chart
+          label="Net result over time"
+          values={[0, ...netOverTime]}
+          range={range}
+          format={(amount) => formatMoney(amount, currency)}
+        />
+      )}
+    </Card>
+  );
+}

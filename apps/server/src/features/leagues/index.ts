@@ -1,0 +1,1 @@
+export { leaguesFeature } from './routes';

@@ -1,0 +1,80 @@
+import type { BodyOf, League, LeagueFields } from '@poker/contract';
+import { formulaProblem, type Scoring } from '@poker/rules';
+import { and, desc, eq } from 'drizzle-orm';
+import { type Db, only } from '../../db/database';
+import { players } from '../../db/schema/clubs';
+import { adjustments, leagueMembers, leagues } from '../../db/schema/leagues';
+import { tournaments } from '../../db/schema/tournaments';
+import { invalid, notFound } from '../../refused';
+
+export function listLeagues(db: Db, clubId: string): Promise<League[]> {
+  return db.select().from(leagues).where(eq(leagues.clubId, clubId)).orderBy(desc(leagues.seasonEnd), leagues.name);
+}
+
+export function checkScoring(scoring: Scoring): void {
+  const problem = formulaProblem(scoring);
+  if (problem) throw invalid(problem, 'formula');
+}
+
+function checked(fields: LeagueFields): LeagueFields {
+  if (fields.seasonEnd < fields.seasonStart) throw invalid('The season cannot end before it starts.', 'seasonEnd');
+  checkScoring(fields);
+  return fields;
+}
+
+export async function createLeague(db: Db, clubId: string, fields: LeagueFields): Promise<{ id: string }> {
+  return only(
+    await db
+      .insert(leagues)
+      .values({ ...checked(fields), clubId })
+      .returning({ id: leagues.id }),
+  );
+}
+
+export async function editLeague(db: Db, leagueId: string, fields: LeagueFields): Promise<void> {
+  await db.update(leagues).set(checked(fields)).where(eq(leagues.id, leagueId));
+}
+
+export async function deleteLeague(db: Db, leagueId: string): Promise<void> {
+  await db.delete(leagues).where(eq(leagues.id, leagueId));
+}
+
+export async function setMembership(db: Db, leagueId: string, playerId: string, isOnTable: boolean): Promise<void> {
+  await db
+    .insert(leagueMembers)
+    .values({ leagueId, playerId, isOnTable })
+    .onConflictDoUpdate({ target: [leagueMembers.leagueId, leagueMembers.playerId], set: { isOnTable } });
+}
+
+export async function setMultiplier(
+  db: Db,
+  leagueId: string,
+  tournamentId: string,
+  pointsMultiplier: number,
+): Promise<void> {
+  const isRound = and(eq(tournaments.id, tournamentId), eq(tournaments.leagueId, leagueId));
+  const changed = await db
+    .update(tournaments)
+    .set({ pointsMultiplier })
+    .where(isRound)
+    .returning({ id: tournaments.id });
+  if (changed.length === 0) throw notFound('round');
+}
+
+export async function adjust(
+  db: Db,
+  clubId: string,
+  leagueId: string,
+  adjustment: BodyOf<'POST /leagues/:leagueId/adjustments'>,
+): Promise<void> {
+  if (!(await db.$count(players, and(eq(players.id, adjustment.playerId), eq(players.clubId, clubId)))))
+    throw notFound('player');
+  await db
+    .insert(adjustments)
+    .values({ ...adjustment, leagueId })
+    .onConflictDoNothing();
+}
+
+export async function withdrawAdjustment(db: Db, leagueId: string, adjustmentId: string): Promise<void> {
+  await db.delete(adjustments).where(and(eq(adjustments.id, adjustmentId), eq(adjustments.leagueId, leagueId)));
+}

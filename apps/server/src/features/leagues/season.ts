@@ -1,0 +1,69 @@
+import type { League, Round } from '@poker/contract';
+import { type Score, type Scoring, type Season, scorer, toWholeUnits } from '@poker/rules';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { adjustments, leagueMembers, leagues } from '../../db/schema/leagues';
+import { results } from '../../db/schema/results';
+import { tournaments } from '../../db/schema/tournaments';
+import { notFound } from '../../refused';
+
+type ResultRow = [playerId: string, place: number, tieSize: number, players: number, spent: number, knockouts: number];
+
+interface ScoredRound extends Round {
+  scores: (Score & { players: number; hasFault: boolean })[];
+}
+
+export interface LoadedSeason {
+  league: League;
+  rounds: ScoredRound[];
+  season: Omit<Season, 'adjustments'> & { adjustments: (typeof adjustments.$inferSelect)[] };
+}
+
+/** Points are never stored. They are worked out from the results, by the league's rules or by `otherScoring`. */
+export async function loadSeason(db: Db, leagueId: string, otherScoring?: Scoring): Promise<LoadedSeason> {
+  const [[league], nights, adjusted, members] = await Promise.all([
+    db.select().from(leagues).where(eq(leagues.id, leagueId)),
+    loadNights(db, leagueId),
+    db.select().from(adjustments).where(eq(adjustments.leagueId, leagueId)).orderBy(adjustments.createdAt),
+    db.select().from(leagueMembers).where(eq(leagueMembers.leagueId, leagueId)),
+  ]);
+  if (!league) throw notFound('league');
+  const scoring = otherScoring ?? league;
+  const score = scorer(scoring);
+
+  const rounds = nights.map(({ rows, currency, buyIn, pool, startsAt, ...round }) => {
+    const night = { buyIn: toWholeUnits(buyIn, currency), pool: toWholeUnits(pool, currency) };
+    const scores = (rows ?? []).map(([playerId, place, tieSize, players, spent, knockouts]) => {
+      const points = score({ ...night, place, tieSize, players, knockouts, spent: toWholeUnits(spent, currency) });
+      return { playerId, place, players, points: (points ?? 0) * round.multiplier, hasFault: points === null };
+    });
+    return { ...round, startsAt: startsAt.toISOString(), isFinished: rows !== null, scores };
+  });
+  const season = {
+    rounds: rounds.filter(({ isFinished }) => isFinished).map(({ scores }) => scores),
+    adjustments: adjusted,
+    bestOf: scoring.bestOf,
+    memberships: new Map(members.map(({ playerId, isOnTable }) => [playerId, isOnTable])),
+  };
+  return { league, rounds, season };
+}
+
+function loadNights(db: Db, leagueId: string) {
+  return db
+    .select({
+      tournamentId: tournaments.id,
+      name: tournaments.name,
+      startsAt: tournaments.startsAt,
+      multiplier: tournaments.pointsMultiplier,
+      currency: sql<string>`${tournaments.settings} ->> 'currency'`,
+      buyIn: sql<number>`${tournaments.settings} -> 'buyIn'`,
+      pool: sql<number>`${tournaments.summary} -> 'prizePool'`,
+      // One value a night, because the driver takes longer over 20,000 rows than the scoring does.
+      rows: sql<ResultRow[] | null>`(
+        select json_agg(json_build_array(player_id, place, tie_size, field_size, spent, knockouts))
+        from ${results} where tournament_id = tournaments.id)`,
+    })
+    .from(tournaments)
+    .where(and(eq(tournaments.leagueId, leagueId), ne(tournaments.status, 'cancelled')))
+    .orderBy(tournaments.startsAt, tournaments.createdAt);
+}

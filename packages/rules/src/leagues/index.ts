@@ -1,0 +1,3 @@
+export { FORMULA_VALUES } from './formula';
+export * from './scoring';
+export * from './standings';

@@ -1,0 +1,182 @@
+import { button, createClub, createTournament, expect, field, signUp, test, text } from './support';
+
+const link = (page, name) => page.getByRole('link', { name });
+const timer = (page) => page.getByRole('timer').filter({ visible: true });
+const secondsOn = async (page) =>
+  (await timer(page).textContent()).split(':').reduce((total, part) => total * 60 + Number(part), 0);
+
+test('a host makes a club, invites a player and creates a tournament', async ({ phone, server }) => {
+  const host = await phone(await signUp(server, 'Host'), '/clubs');
+  await button(host, 'Create club').click();
+  await field(host, 'Club name').fill('Friday Club');
+  await expect(text(host, 'GBP · Paris')).toBeVisible();
+  await button(host, 'Create').click();
+
+  await host.getByRole('tab', { name: 'Members' }).click();
+  await button(host, 'Invite').click();
+  await button(host, 'Create link').click();
+  const player = await phone(null, await text(host, /\/join\//).textContent());
+  await button(player, 'Create an account').click();
+  await field(player, 'Email').fill(`${crypto.randomUUID()}@example.com`);
+  await player.getByLabel('Password', { exact: true }).fill('a long password');
+  await button(player, 'Continue').click();
+  await field(player, 'Display name').fill('Maya');
+  await button(player, 'Create account').click();
+  await button(player, 'Accept').click();
+  await button(host, 'Close').click();
+  await button(host, /Maya/).click();
+  await host.getByRole('radio', { name: 'Staff' }).click();
+  await expect(button(player, 'New tournament')).toBeVisible();
+  await button(host, 'Close').click();
+
+  await host.getByRole('tab', { name: 'Schedule' }).click();
+  await button(host, 'New tournament').click();
+  await field(host, 'Name').fill('Opening Night');
+  await button(host, 'Create tournament').click();
+  await expect(host.getByRole('group', { name: 'Buy-in' })).toContainText('£20');
+  await expect(link(player, /Opening Night/)).toBeVisible();
+
+  await host.goto('/clubs');
+  await expect(link(host, /Friday Club/)).toContainText('Owner');
+});
+
+test('a refused form says why beside the field and keeps what was typed', async ({ phone, server }) => {
+  const { clubId, host } = await createClub(server);
+  const page = await phone(host, `/clubs/${clubId}/new-tournament`);
+  await field(page, 'Name').fill('Kept');
+  await field(page, 'Buy-in (EUR)').fill('12,50');
+  await field(page, 'Capacity').fill('501');
+  await button(page, 'Create tournament').click();
+  await expect(text(page, 'Enter a number from 2 to 500.')).toBeVisible();
+
+  await field(page, 'Capacity').fill('8');
+  await button(page, 'Payouts').click();
+  await page.getByRole('radio', { name: 'Set by me' }).click();
+  await field(page, '1st place %').fill('70');
+  await button(page, 'Create tournament').click();
+  await expect(text(page, 'These add up to 105%.')).toBeVisible();
+  await field(page, '2nd place %').fill('30');
+
+  await button(page, 'Levels').click();
+  await button(page, 'Fit to your chips and time').click();
+  await button(page, 'Generate').click();
+  await field(page, 'Level 1 minutes').fill('121');
+  await button(page, 'Create tournament').click();
+  await expect(text(page, 'Level 1 minutes: Enter a number from 1 to 120.')).toBeVisible();
+  await field(page, 'Level 1 minutes').fill('7');
+  await button(page, 'Save for the club').click();
+  await field(page, 'Structure name').fill('Ours');
+  await button(page, 'Save structure').click();
+  await expect(page.getByRole('radio', { name: 'Ours' })).toBeChecked();
+  await button(page, 'Create tournament').click();
+
+  await link(page, 'Edit').click();
+  await expect(field(page, 'Buy-in (EUR)')).toHaveValue('12.5');
+  await field(page, 'Name').fill('Renamed');
+  await button(page, 'Back').click();
+  await button(page, 'Cancel').click();
+  await button(page, 'Save changes').click();
+  await expect(page.getByRole('heading', { name: 'Renamed' })).toBeVisible();
+  const [{ id: tournamentId }] = (await host.api('GET /clubs/:clubId/tournaments', { clubId })).items;
+  const saved = await host.api('GET /tournaments/:tournamentId', { tournamentId });
+  expect([saved.buyIn, saved.capacity, saved.payoutPercents, saved.blindStructure[0].minutes]).toEqual([
+    1250,
+    8,
+    [70, 30],
+    7,
+  ]);
+
+  await link(page, 'Edit').click();
+  await button(page, 'Cancel tournament').click();
+  await button(page, 'Call it off').click();
+  await expect(text(page, 'Cancelled')).toBeVisible();
+});
+
+test('a third player waits, and is promoted and told when a seat frees up', async ({ phone, server }) => {
+  const club = await createClub(server, ['Ana', 'Ben', 'Cat']);
+  const night = await createTournament(club, { capacity: 2 });
+  const [ana, , cat] = club.members;
+  for (const member of club.members.slice(0, 2)) await night.register(member);
+
+  const waiter = await phone(cat, `/tournaments/${night.tournamentId}`);
+  await button(waiter, 'Join waitlist').click();
+  await expect(waiter.getByRole('status').first()).toContainText('Waitlist #1');
+  await button(await phone(ana, `/tournaments/${night.tournamentId}`), 'Unregister').click();
+  await expect(waiter.getByRole('status').first()).toContainText('Registered');
+  await expect(text(waiter, /A seat opened up/)).toBeVisible();
+});
+
+test('the clock starts and pauses on a player’s phone, even one that is 90 s fast', async ({ phone, server }) => {
+  const club = await createClub(server, ['Ana']);
+  const night = await createTournament(club);
+  const address = `/tournaments/${night.tournamentId}/clock`;
+  const prepare = (page) => page.addInitScript('{ const now = Date.now; Date.now = () => now() + 90_000; }');
+  const [staff, player] = [
+    await phone(club.host, address),
+    await phone(club.members[0], address, { prepare, timezoneId: 'Asia/Tokyo' }),
+  ];
+  await expect(timer(player)).toHaveText('20:00');
+  await expect(button(player, 'Start')).toHaveCount(0);
+
+  await button(staff, 'Start').click();
+  await expect(timer(player)).toHaveText(/19:5\d/);
+  await night.act({ type: 'adjustClock', seconds: 754 - (await secondsOn(player)) });
+  // Pressed from inside the page, so that a busy machine cannot miss the second.
+  await button(staff, 'Pause').evaluate(
+    (pause) =>
+      new Promise((resolve) => {
+        const watch = setInterval(
+          () =>
+            document.querySelector('[role=timer]').textContent === '12:30' &&
+            resolve(pause.click(), clearInterval(watch)),
+          10,
+        );
+      }),
+  );
+  await expect(text(player, 'Paused')).toBeVisible();
+  await player.waitForTimeout(1500);
+  await expect(timer(player)).toHaveText('12:30');
+
+  await button(staff, 'Next level').click();
+  await button(player, 'Display').click();
+  await expect(text(player, 'Level 2 · Paused')).toBeVisible();
+  await button(player, 'Close the display').click();
+  await expect(player).toHaveURL(/clock$/);
+});
+
+test('with the hub down, the clock follows by polling', async ({ phone, server }) => {
+  const club = await createClub(server, ['Ana']);
+  const night = await createTournament(club);
+  const prepare = (page) => page.routeWebSocket(/hub/, (socket) => socket.close());
+  const player = await phone(club.members[0], `/tournaments/${night.tournamentId}/clock`, { prepare });
+  await expect(text(player, 'Level 1')).toBeVisible();
+  await night.act({ type: 'goToLevel', index: 2 });
+  await expect(text(player, 'Level 3')).toBeVisible();
+});
+
+test('offline, Register is disabled and the clock runs on, marked as maybe stale', async ({ phone, server }) => {
+  const club = await createClub(server, ['Ana']);
+  const night = await createTournament(club);
+  await night.act({ type: 'start' });
+  const player = await phone(club.members[0], `/tournaments/${night.tournamentId}`);
+  await expect(button(player, 'Register')).toBeEnabled();
+
+  await player.context().setOffline(true);
+  await expect(text(player, /^Offline/)).toBeVisible();
+  await expect(button(player, 'Register')).toBeDisabled();
+  await expect(text(player, /may be stale/)).toBeVisible();
+  const before = await secondsOn(player);
+  await expect.poll(() => secondsOn(player)).toBeLessThan(before);
+
+  await player.context().setOffline(false);
+  await expect(button(player, 'Register')).toBeEnabled();
+});
+
+test('a quick game goes from Home to a running clock', async ({ phone, server }) => {
+  const page = await phone(await signUp(server, 'Host'));
+  await button(page, 'Quick game').click();
+  await field(page, 'Who else is playing?').fill('Jo, Vik\nCarla');
+  await button(page, 'Start').click();
+  await expect(button(page, 'Pause')).toBeVisible();
+  await expect(text(page, 'Carla')).toBeVisible();
+});
