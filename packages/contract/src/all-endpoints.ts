@@ -1,8 +1,11 @@
 import { accountEndpoints } from './accounts';
+import { calendarEndpoints } from './calendar';
+import { chatEndpoints } from './chat';
 import { clubEndpoints } from './clubs';
 import { fileEndpoints } from './files';
 import { floorEndpoints } from './floor';
 import { leagueEndpoints } from './leagues';
+import { newsEndpoints } from './news';
 import { notificationEndpoints } from './notifications';
 import { passEndpoints } from './pass';
 import { quickGameEndpoints } from './quick-game';
@@ -13,10 +16,13 @@ import { tournamentEndpoints } from './tournaments';
 
 export const endpoints = {
   ...accountEndpoints,
+  ...calendarEndpoints,
+  ...chatEndpoints,
   ...clubEndpoints,
   ...fileEndpoints,
   ...floorEndpoints,
   ...leagueEndpoints,
+  ...newsEndpoints,
   ...notificationEndpoints,
   ...passEndpoints,
   ...quickGameEndpoints,

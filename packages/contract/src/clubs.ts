@@ -50,6 +50,12 @@ export const clubEndpoints = {
       .refine((body) => (body.passCode === undefined) !== (body.name === undefined), 'Give a pass code or a name.'),
     reply: created,
   },
+  'POST /clubs/:clubId/scans': {
+    summary: 'Whose pass this is, changing nothing',
+    access: 'staff',
+    body: z.object({ passCode }),
+    reply: z.object({ name: z.string(), playerId: id.nullable().describe('Null unless they are a member') }),
+  },
   'PUT /clubs/:clubId/players/:playerId/role': {
     summary: 'Set a member’s role',
     access: 'owner',

@@ -1,4 +1,5 @@
 import type { LoggedAction, TournamentStatus } from '@poker/rules';
+import type { Message } from './chat';
 import type { Notification } from './notifications';
 import type { ReadRoute } from './routes';
 import type { Entry, TournamentDetails, TournamentFigures } from './tournaments';
@@ -30,6 +31,8 @@ export type LiveEvent =
   | TournamentUpdate
   | ClockEvent
   | { type: 'actions'; tournamentId: string; log: LoggedAction[] }
+  /** A message is new or has changed. */
+  | { type: 'chat'; tournamentId: string; messageId: string; message: Message }
   | { type: 'notification'; notification: Notification }
   /** What these routes last replied is out of date. */
   | { type: 'stale'; routes: ReadRoute[] };

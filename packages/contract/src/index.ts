@@ -1,5 +1,7 @@
 export * from './accounts';
 export * from './all-endpoints';
+export * from './calendar';
+export * from './chat';
 export * from './clubs';
 export * from './endpoint';
 export * from './events';
@@ -7,6 +9,7 @@ export * from './fields';
 export * from './files';
 export * from './floor';
 export * from './leagues';
+export * from './news';
 export * from './notifications';
 export * from './pass';
 export * from './quick-game';

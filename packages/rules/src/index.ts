@@ -1,4 +1,5 @@
 export * from './clock';
+export * from './club-life';
 export * from './files';
 export * from './floor';
 export * from './leagues';

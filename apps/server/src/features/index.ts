@@ -1,9 +1,12 @@
 import type { Feature } from '../feature';
 import { accountsFeature } from './accounts';
+import { calendarFeature } from './calendar';
+import { chatFeature } from './chat';
 import { clubsFeature } from './clubs';
 import { filesFeature } from './files';
 import { floorFeature } from './floor';
 import { leaguesFeature } from './leagues';
+import { newsFeature } from './news';
 import { notificationsFeature } from './notifications';
 import { passFeature } from './pass';
 import { quickGameFeature } from './quick-game';
@@ -14,10 +17,13 @@ import { tournamentsFeature } from './tournaments';
 
 export const FEATURES: Feature[] = [
   accountsFeature,
+  calendarFeature,
+  chatFeature,
   clubsFeature,
   filesFeature,
   floorFeature,
   leaguesFeature,
+  newsFeature,
   notificationsFeature,
   passFeature,
   quickGameFeature,

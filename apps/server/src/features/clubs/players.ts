@@ -50,10 +50,29 @@ export async function admit(
   return admitted ?? null;
 }
 
+async function holderOf(db: Db, passCode: string): Promise<{ id: string; name: string }> {
+  const [user] = await db
+    .select({ id: users.id, name: users.displayName })
+    .from(users)
+    .where(eq(users.passCode, passCode));
+  if (!user) throw new Refused(404, 'unknown-pass', 'Unknown pass', 'passCode');
+  return user;
+}
+
+export async function lookUpPass(
+  db: Db,
+  clubId: string,
+  passCode: string,
+): Promise<{ name: string; playerId: string | null }> {
+  const { id: userId, name } = await holderOf(db, passCode);
+  const isMember = and(eq(players.clubId, clubId), eq(players.userId, userId), eq(players.status, 'active'));
+  const [player] = await db.select({ id: players.id }).from(players).where(isMember);
+  return { name, playerId: player?.id ?? null };
+}
+
 export function addMemberByPass(db: Db, clubId: string, passCode: string): Promise<{ id: string }> {
   return db.transaction(async (tx) => {
-    const [user] = await tx.select({ id: users.id }).from(users).where(eq(users.passCode, passCode));
-    if (!user) throw new Refused(404, 'unknown-pass', 'Unknown pass', 'passCode');
+    const user = await holderOf(tx, passCode);
     const player = await admit(tx, { clubId, userId: user.id, role: 'player', status: 'active' }, [
       'invited',
       'left',

@@ -4,7 +4,7 @@ import { guardByRole } from '../../live/access';
 import { createClub, editClub, listClubs, loadClub } from './clubs';
 import { answerInvitation, loadInviteLink, openInviteLink, renewInviteLink, revokeInviteLink } from './invitations';
 import { leaveClub, removePlayer, setRole } from './membership';
-import { addGuest, addMemberByPass, listPlayers } from './players';
+import { addGuest, addMemberByPass, listPlayers, lookUpPass } from './players';
 
 export const clubsFeature: Feature = ({ db }) => ({
   groupGuards: { club: guardByRole(db, 'club', 'player') },
@@ -18,6 +18,7 @@ export const clubsFeature: Feature = ({ db }) => ({
     'GET /clubs/:clubId/players': async ({ clubId }) => ({ items: await listPlayers(db, clubId) }),
     'POST /clubs/:clubId/players': ({ clubId, body: { id = randomUUID(), name, passCode = '' } }) =>
       name === undefined ? addMemberByPass(db, clubId, passCode) : addGuest(db, clubId, { id, name }),
+    'POST /clubs/:clubId/scans': ({ clubId, body }) => lookUpPass(db, clubId, body.passCode),
     'PUT /clubs/:clubId/players/:playerId/role': ({ clubId, playerId, body }) =>
       setRole(db, clubId, playerId, body.role),
     'DELETE /clubs/:clubId/players/:playerId': ({ member, playerId }) => removePlayer(db, member, playerId),

@@ -70,6 +70,7 @@ export async function saveDerived(
       'GET /me/tournaments',
       'GET /clubs/:clubId/tournaments',
       'GET /clubs/:clubId/past-tournaments',
+      'GET /clubs/:clubId/calendar',
     );
   }
 }

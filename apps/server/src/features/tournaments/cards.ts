@@ -3,6 +3,7 @@ import { isClosedAt } from '@poker/rules';
 import { and, asc, desc, eq, not, type SQL, sql } from 'drizzle-orm';
 import type { Member } from '../../auth/membership';
 import type { Db } from '../../db/database';
+import { pageOf } from '../../db/paging';
 import { clubs, players } from '../../db/schema/clubs';
 import { entries, tournaments } from '../../db/schema/tournaments';
 import { standingOf } from './view';
@@ -32,8 +33,7 @@ export async function listPastTournaments(
     ? sql`(${tournaments.startsAt}, ${tournaments.id}) < (select starts_at, id from ${tournaments} shown where shown.id = ${cursor})`
     : undefined;
   const cards = await listCards(db, and(isViewer(member), not(IS_TO_PLAY), isOlder), desc, PAST_PAGE + 1);
-  const items = cards.slice(0, PAST_PAGE);
-  return { items, nextCursor: cards.length > PAST_PAGE ? (items.at(-1)?.id ?? null) : null };
+  return pageOf(cards, PAST_PAGE, ({ id }) => id);
 }
 
 const isViewer = ({ clubId, playerId }: Member): SQL | undefined =>

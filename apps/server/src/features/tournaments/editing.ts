@@ -30,7 +30,13 @@ export function createTournament(db: Db, staff: Member, fields: NewTournament): 
       const night = { id: week === 0 ? id : randomUUID(), startsAt: weeksLater(startsAt, week, timeZone) };
       await openFloor(tx, { ...night, clubId, name, capacity, leagueId }, settings, playerId);
     }
-    await announceStale(tx, `club:${clubId}`, 'GET /me/tournaments', 'GET /clubs/:clubId/tournaments');
+    await announceStale(
+      tx,
+      `club:${clubId}`,
+      'GET /me/tournaments',
+      'GET /clubs/:clubId/tournaments',
+      'GET /clubs/:clubId/calendar',
+    );
     return { id };
   });
 }

@@ -1,0 +1,16 @@
+export const CHAT_LIMITS = {
+  body: { min: 1, max: 1_000 },
+  pollOptions: { min: 2, max: 6 },
+  pollOption: { min: 1, max: 80 },
+  messagesPerMinute: 60,
+} as const;
+
+export const NOTICE_LIMITS = {
+  eventTitle: { min: 2, max: 80 },
+  place: { min: 0, max: 120 },
+  news: { min: 1, max: 5_000 },
+  rules: { min: 0, max: 20_000 },
+} as const;
+
+export const EVENT_KINDS = ['meetup', 'special', 'final', 'other'] as const;
+export type EventKind = (typeof EVENT_KINDS)[number];
