@@ -9,7 +9,7 @@ import { EXPO_ENV, ROOT, run } from './run';
 export const WEB_DIR = join(ROOT, 'dist/web');
 const STAMP = join(ROOT, 'dist/web.stamp');
 const SOURCES = ['package-lock.json', 'scripts', 'packages/rules/src', 'packages/client/src'].concat(
-  ['app.json', 'babel.config.js', 'src', 'public', 'assets'].map((name) => `apps/mobile/${name}`),
+  ['app.json', 'babel.config.js', 'metro.config.js', 'src', 'public', 'assets'].map((name) => `apps/mobile/${name}`),
 );
 
 /** Builds the web app, unless its sources are as they were at the last build. */

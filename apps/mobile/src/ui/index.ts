@@ -4,6 +4,7 @@ export { Card, Row, Section } from './card';
 export { Chart, PlaceChart } from './chart';
 export { Chip, Chips, Segments } from './choices';
 export { ConfirmDialog } from './confirm-dialog';
+export { CountedIconButton } from './counted-icon-button';
 export { DateTimeField, DayField } from './date-field';
 export * from './dates';
 export { Disclosure } from './disclosure';

@@ -8,14 +8,16 @@ export function LeaveGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
   const navigation = useNavigation();
   const [leave, setLeave] = useState<(() => void) | null>(null);
   usePreventRemove(hasChanges, ({ data }) => setLeave(() => () => navigation.dispatch(data.action)));
-  if (!leave) return null;
+  return leave && <DiscardDialog onConfirm={leave} onClose={() => setLeave(null)} />;
+}
+
+export function DiscardDialog(props: { onConfirm: () => void; onClose: () => void }): ReactNode {
   return (
     <ConfirmDialog
       title="Discard your changes?"
       message="They have not been saved."
       confirmLabel="Discard"
-      onConfirm={leave}
-      onClose={() => setLeave(null)}
+      {...props}
     />
   );
 }

@@ -1,10 +1,11 @@
 import { X } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Row } from './card';
 import { FormError } from './form-field';
+import { DiscardDialog } from './leave-guard';
 import { Text } from './text';
 import { useColors } from './theme';
 
@@ -12,24 +13,28 @@ interface Props {
   title: string;
   /** Stays in view however far the content is scrolled. */
   error?: string;
+  /** Closing then asks first. */
+  hasChanges?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** Shown while mounted, at the bottom, where a thumb reaches. */
-export function Sheet({ title, error, onClose, children }: Props): ReactNode {
+export function Sheet({ title, error, hasChanges, onClose, children }: Props): ReactNode {
+  const [isAsking, setIsAsking] = useState(false);
+  const close = (): void => (hasChanges ? setIsAsking(true) : onClose());
   const backgroundColor = useColors().surface;
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent animationType="fade" aria-label={title} onRequestClose={onClose}>
+    <Modal transparent animationType="fade" aria-label={title} onRequestClose={close}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + 24 }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, { backgroundColor, paddingBottom: bottom }]}>
           <Row style={{ paddingLeft: 16, paddingRight: 4, paddingVertical: 8 }}>
             <Text role="heading" variant="heading" style={{ flex: 1 }}>
               {title}
             </Text>
-            <IconButton label="Close" icon={X} onPress={onClose} />
+            <IconButton label="Close" icon={X} onPress={close} />
           </Row>
           <ScrollView key={title} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
@@ -41,6 +46,7 @@ export function Sheet({ title, error, onClose, children }: Props): ReactNode {
           )}
         </View>
       </KeyboardAvoidingView>
+      {isAsking && <DiscardDialog onConfirm={onClose} onClose={() => setIsAsking(false)} />}
     </Modal>
   );
 }

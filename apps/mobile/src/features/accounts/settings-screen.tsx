@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Loaded, showOnForm, signOut, signOutWarnings, useApiMutation, useApiQuery } from '../../data';
 import { Button, ConfirmDialog, FormError, FormField, Screen, Section, showToast, Text } from '../../ui';
+import { BlockedPeople } from '../chat';
 import { nameSchema } from './schemas';
 
 export function SettingsScreen(): ReactNode {
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactNode {
         {me.data?.email && <Text tone="muted">Signed in as {me.data.email}</Text>}
         <SignOutButton />
       </Section>
+      <BlockedPeople />
     </Screen>
   );
 }

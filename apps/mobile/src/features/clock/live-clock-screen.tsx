@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Loaded } from '../../data';
 import { Felt, FIXED, IconButton, Pill, Row, Screen, StatTiles, Text } from '../../ui';
+import { ChatButton } from '../chat';
 import { StaffControls, useFloorView } from '../floor';
 import { TimeToBreak } from './countdown';
 import { averageStack, myEntry, seatOf, shortChips } from './figures';
@@ -22,6 +23,7 @@ export function LiveClockScreen(): ReactNode {
       {hasRole(query.data.me.role, 'staff') && (
         <IconButton label="Run tournament" icon={ClipboardList} onPress={() => router.push(`${address}/run`)} />
       )}
+      <ChatButton tournamentId={tournamentId} />
       <IconButton label="Display" icon={Maximize} onPress={() => router.push(`${address}/display`)} />
     </>
   );

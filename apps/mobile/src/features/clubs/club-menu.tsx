@@ -1,7 +1,7 @@
 import type { Club } from '@poker/contract';
 import { hasRole } from '@poker/rules';
 import { router } from 'expo-router';
-import { Ellipsis, LogOut, Pencil } from 'lucide-react-native';
+import { Ellipsis, LogOut, Pencil, ScanLine } from 'lucide-react-native';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useApiMutation } from '../../data';
@@ -16,6 +16,9 @@ export function ClubMenu({ club }: { club: Club }): ReactNode {
   const leave = useApiMutation('DELETE /clubs/:clubId/membership', { onSuccess: () => router.dismissTo('/clubs') });
   return (
     <>
+      {hasRole(club.role, 'staff') && (
+        <IconButton label="Scan passes" icon={ScanLine} onPress={() => router.push(`/clubs/${clubId}/scan`)} />
+      )}
       <IconButton label="Club options" icon={Ellipsis} onPress={() => setOpen('menu')} />
       {open === 'menu' && (
         <Sheet title={name} onClose={close}>

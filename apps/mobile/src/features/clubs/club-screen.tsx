@@ -4,14 +4,19 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ComponentType, type ReactNode, useState } from 'react';
 import { LoadedScreen, useApiQuery, useLiveGroup } from '../../data';
 import { Screen, Segments } from '../../ui';
+import { CalendarTab } from '../calendar';
 import { LeaguesTab } from '../leagues';
 import { MembersTab, ROLE_NAMES } from '../members';
+import { NewsTab, RulesTab } from '../news';
 import { ClubMenu } from './club-menu';
 import { ScheduleTab } from './schedule-tab';
 
 /** Each scrolls by itself. */
 const TABS = {
   Schedule: ScheduleTab,
+  Calendar: CalendarTab,
+  News: NewsTab,
+  Rules: RulesTab,
   Leagues: LeaguesTab,
   Members: MembersTab,
 } satisfies Record<string, ComponentType<{ club: Club }>>;

@@ -5,6 +5,7 @@ import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { queryClient, useDataReady } from '../../data';
 import { ToastHost, useColors, useFontsReady } from '../../ui';
+import { useOutboxSending } from '../floor';
 import { NotificationToasts } from '../notifications';
 import { Guard } from './guard';
 import { OfflineBar } from './offline-bar';
@@ -31,10 +32,17 @@ export function RootLayout(): ReactNode {
               screenLayout={({ route, children }) => <Guard routeName={route.name}>{children}</Guard>}
             />
             <NotificationToasts />
+            <OutboxSender />
             <ToastHost />
           </ThemeProvider>
         </QueryClientProvider>
       )}
     </GestureHandlerRootView>
   );
+}
+
+/** Unsent actions go out from whichever screen the app opens on. */
+function OutboxSender(): null {
+  useOutboxSending();
+  return null;
 }

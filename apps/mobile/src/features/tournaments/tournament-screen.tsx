@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Loaded } from '../../data';
 import { LongList, Screen, Section, Text } from '../../ui';
+import { ChatButton } from '../chat';
 import { myEntry, useNow } from '../clock';
 import { useFloorView } from '../floor';
 import { EntryRow, listedEntries } from './entry-row';
@@ -22,6 +23,7 @@ export function TournamentScreen(): ReactNode {
       title={data?.name ?? 'Tournament'}
       subtitle={data?.clubName}
       holdsList
+      actions={data && <ChatButton tournamentId={tournamentId} />}
       footer={data && canChange && <RegisterButton tournament={data} isEntered={state !== 'unregistered'} />}
     >
       <Loaded query={query}>{(tournament) => <Details tournament={tournament} isClosed={isClosed} />}</Loaded>

@@ -1,0 +1,115 @@
+import type { CalendarEvent, Club } from '@poker/contract';
+import { hasRole } from '@poker/rules';
+import { router } from 'expo-router';
+import { CalendarSync, ChevronLeft, ChevronRight, Plus } from 'lucide-react-native';
+import { type ReactNode, useState } from 'react';
+import { Loaded, newId, useApiQuery } from '../../data';
+import {
+  Button,
+  Card,
+  formatDayAndTime,
+  formatInstant,
+  IconButton,
+  ListItem,
+  LongList,
+  localDay,
+  Row,
+  Text,
+} from '../../ui';
+import { EventForm } from './event-form';
+import { type Happening, happeningsOf, isOn, KINDS } from './month';
+import { MonthGrid } from './month-grid';
+import { EventSheet, FeedSheet, useDeleteEvent } from './sheets';
+
+const monthFrom = (date: Date, offset: number): Date => new Date(date.getFullYear(), date.getMonth() + offset, 1);
+
+function blankEvent(day: string): CalendarEvent {
+  const [startsAt, endsAt] = [new Date(`${day}T19:00`).toISOString(), new Date(`${day}T22:00`).toISOString()];
+  return { id: newId(), title: '', kind: 'meetup', place: '', startsAt, endsAt };
+}
+
+export function CalendarTab({ club }: { club: Club }): ReactNode {
+  const clubId = club.id;
+  const [month, setMonth] = useState(() => monthFrom(new Date(), 0));
+  const [day, setDay] = useState<string | null>(null);
+  const [open, setOpen] = useState<{ sheet: 'details' | 'form'; event: CalendarEvent } | { sheet: 'feed' } | null>(
+    null,
+  );
+  const close = (): void => setOpen(null);
+  const deleteEvent = useDeleteEvent(clubId);
+  const calendar = useApiQuery('GET /clubs/:clubId/calendar', {
+    clubId,
+    query: { from: month.toISOString(), to: monthFrom(month, 1).toISOString() },
+  });
+  const happenings = calendar.data ? happeningsOf(calendar.data) : [];
+  const listed = day ? happenings.filter((happening) => isOn(day, happening)) : happenings;
+
+  function turn(by: number): void {
+    setMonth(monthFrom(month, by));
+    setDay(null);
+  }
+
+  const show = ({ id, event }: Happening): void =>
+    event ? setOpen({ sheet: 'details', event }) : router.push(`/tournaments/${id}`);
+
+  const header = (
+    <Card style={{ padding: 4, paddingBottom: 8, gap: 4 }}>
+      <Row>
+        <IconButton label="Previous month" icon={ChevronLeft} onPress={() => turn(-1)} />
+        <Text role="heading" aria-level={2} variant="heading" style={{ flex: 1, textAlign: 'center' }}>
+          {formatInstant(month, { month: 'long', year: 'numeric' })}
+        </Text>
+        <IconButton label="Next month" icon={ChevronRight} onPress={() => turn(1)} />
+      </Row>
+      <MonthGrid month={month} happenings={happenings} chosenDay={day} onChoose={setDay} />
+    </Card>
+  );
+  const footer = (
+    <>
+      <Loaded query={calendar}>
+        {() => listed.length === 0 && <Text tone="muted">Nothing is on {day ? 'that day' : 'this month'}.</Text>}
+      </Loaded>
+      {hasRole(club.role, 'staff') && (
+        <Button
+          label="New event"
+          icon={Plus}
+          onPress={() =>
+            setOpen({ sheet: 'form', event: blankEvent(day ?? localDay(Math.max(Date.now(), month.getTime()))) })
+          }
+        />
+      )}
+      <Button label="Subscribe" icon={CalendarSync} variant="quiet" onPress={() => setOpen({ sheet: 'feed' })} />
+    </>
+  );
+  return (
+    <>
+      <LongList items={listed} keyOf={({ id }) => id} header={header} footer={footer}>
+        {(happening) => {
+          const { name, icon } = KINDS[happening.kind];
+          return (
+            <ListItem
+              icon={icon}
+              title={happening.title}
+              detail={`${formatDayAndTime(happening.startsAt)} · ${name}`}
+              onPress={() => show(happening)}
+            />
+          );
+        }}
+      </LongList>
+      {open?.sheet === 'feed' && <FeedSheet clubId={clubId} onClose={close} />}
+      {open?.sheet === 'form' && <EventForm clubId={clubId} event={open.event} onClose={close} />}
+      {open?.sheet === 'details' && (
+        <EventSheet
+          club={club}
+          event={open.event}
+          onEdit={() => setOpen({ ...open, sheet: 'form' })}
+          onDelete={() => {
+            close();
+            deleteEvent(open.event);
+          }}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

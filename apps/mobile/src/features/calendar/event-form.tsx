@@ -1,0 +1,67 @@
+import type { CalendarEvent } from '@poker/contract';
+import { EVENT_KINDS, NOTICE_LIMITS } from '@poker/rules';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { object, string } from 'yup';
+import { showOnForm, textWithin, useApiMutation, useIsOnline, useTypedForm } from '../../data';
+import { Button, ChoiceField, DateTimeField, FormField, Sheet } from '../../ui';
+import { KINDS } from './month';
+
+const schema = object({
+  title: textWithin(NOTICE_LIMITS.eventTitle),
+  kind: string().oneOf(EVENT_KINDS).required(),
+  startsAt: string().required(),
+  endsAt: string().required(),
+  place: textWithin(NOTICE_LIMITS.place),
+});
+
+export function EventForm({
+  clubId,
+  event,
+  onClose,
+}: {
+  clubId: string;
+  event: CalendarEvent;
+  onClose: () => void;
+}): ReactNode {
+  const form = useTypedForm(schema, event);
+  const { control, formState, getValues, setValue } = form;
+  const save = useApiMutation('PUT /clubs/:clubId/events/:eventId', {
+    onSuccess: onClose,
+    onError: (error) => showOnForm(form, error),
+  });
+
+  // Moving the start moves the end with it.
+  const startMs = Date.parse(form.watch('startsAt'));
+  const lastStartMs = useRef(startMs);
+  useEffect(() => {
+    setValue('endsAt', new Date(Date.parse(getValues('endsAt')) + startMs - lastStartMs.current).toISOString());
+    lastStartMs.current = startMs;
+  }, [startMs, getValues, setValue]);
+
+  return (
+    <Sheet
+      title={event.title ? 'Edit event' : 'New event'}
+      error={formState.errors.root?.message}
+      hasChanges={formState.isDirty}
+      onClose={onClose}
+    >
+      <FormField control={control} name="title" label="Title" />
+      <ChoiceField
+        control={control}
+        name="kind"
+        label="Kind"
+        options={EVENT_KINDS.map((kind) => [kind, KINDS[kind].name])}
+      />
+      <DateTimeField control={control} name="startsAt" label="Starts" />
+      <DateTimeField control={control} name="endsAt" label="Ends" />
+      <FormField control={control} name="place" label="Place" />
+      <Button
+        label="Save event"
+        variant="primary"
+        disabled={!useIsOnline()}
+        isBusy={save.isPending}
+        onPress={form.handleSubmit((body) => save.mutate({ clubId, eventId: event.id, body }))}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,47 @@
+import type { Calendar, CalendarEvent } from '@poker/contract';
+import type { EventKind } from '@poker/rules';
+import { CalendarDays, type LucideIcon, Spade, Star, Trophy, Users } from 'lucide-react-native';
+import { localDay, type Tone } from '../../ui';
+
+export const KINDS: Record<EventKind | 'tournament', { name: string; icon: LucideIcon; tone: Tone }> = {
+  tournament: { name: 'Tournament', icon: Spade, tone: 'accent' },
+  meetup: { name: 'Meetup', icon: Users, tone: 'good' },
+  special: { name: 'Special night', icon: Star, tone: 'info' },
+  final: { name: 'Season final', icon: Trophy, tone: 'bad' },
+  other: { name: 'Other', icon: CalendarDays, tone: 'muted' },
+};
+
+export interface Happening {
+  id: string;
+  title: string;
+  kind: keyof typeof KINDS;
+  startsAt: string;
+  /** Null for a tournament. */
+  event: CalendarEvent | null;
+}
+
+/** Whole weeks, Monday first, that cover a month. Each date is a local midnight. */
+export function weeksOf(month: Date): Date[][] {
+  const lead = (month.getDay() + 6) % 7;
+  const days = new Date(month.getFullYear(), month.getMonth() + 1, 0).getDate();
+  return Array.from({ length: Math.ceil((lead + days) / 7) }, (_, week) =>
+    Array.from({ length: 7 }, (__, day) => new Date(month.getFullYear(), month.getMonth(), week * 7 + day + 1 - lead)),
+  );
+}
+
+export function happeningsOf({ events, tournaments }: Calendar): Happening[] {
+  return [
+    ...tournaments
+      .filter(({ status }) => status !== 'cancelled')
+      .map(({ id, name, startsAt }) => ({ id, startsAt, title: name, kind: 'tournament' as const, event: null })),
+    ...events.map((event) => ({ ...event, event })),
+  ].sort((a, b) => a.startsAt.localeCompare(b.startsAt));
+}
+
+const SMALL_HOURS_MS = 6 * 3_600_000;
+
+/** By the viewer's calendar. An evening that runs into the small hours belongs to the day it began. */
+export function isOn(day: string, { startsAt, event }: Happening): boolean {
+  const first = localDay(startsAt);
+  return day === first || (event !== null && day > first && day <= localDay(Date.parse(event.endsAt) - SMALL_HOURS_MS));
+}

@@ -1,0 +1,97 @@
+import type { CalendarEvent, Club } from '@poker/contract';
+import { hasRole } from '@poker/rules';
+import { Clock, MapPin } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { Linking, View } from 'react-native';
+import { Loaded, linkTo, showFailure, useApiMutation, useApiQuery } from '../../data';
+import {
+  Button,
+  clubTime,
+  FieldRow,
+  formatDayAndTime,
+  formatTime,
+  ListItem,
+  localDay,
+  SharedLink,
+  Sheet,
+  showToast,
+} from '../../ui';
+import { KINDS } from './month';
+
+interface EventProps {
+  club: Club;
+  event: CalendarEvent;
+  onEdit: () => void;
+  onDelete: () => void;
+  onClose: () => void;
+}
+
+export function EventSheet({
+  club,
+  event: { title, kind, startsAt, endsAt, place },
+  onEdit,
+  onDelete,
+  onClose,
+}: EventProps): ReactNode {
+  const end = localDay(endsAt) === localDay(startsAt) ? formatTime(endsAt) : formatDayAndTime(endsAt);
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View>
+        <ListItem icon={KINDS[kind].icon} tone={KINDS[kind].tone} title={KINDS[kind].name} />
+        <ListItem
+          icon={Clock}
+          title={`${formatDayAndTime(startsAt)} – ${end}`}
+          detail={clubTime(startsAt, club.timeZone) ?? undefined}
+        />
+        <ListItem icon={MapPin} title={place || 'Place to be announced'} />
+      </View>
+      {hasRole(club.role, 'staff') && (
+        <FieldRow>
+          <Button label="Delete" variant="danger" onPress={onDelete} />
+          <Button label="Edit" onPress={onEdit} />
+        </FieldRow>
+      )}
+    </Sheet>
+  );
+}
+
+export function useDeleteEvent(clubId: string): (event: CalendarEvent) => void {
+  const restore = useApiMutation('PUT /clubs/:clubId/events/:eventId');
+  const remove = useApiMutation('DELETE /clubs/:clubId/events/:eventId');
+  return ({ id: eventId, ...body }) => {
+    const undo = { label: 'Undo', onPress: () => restore.mutate({ clubId, eventId, body }) };
+    remove.mutate({ clubId, eventId }, { onSuccess: () => showToast(`${body.title} deleted`, undo) });
+  };
+}
+
+export function FeedSheet({ clubId, onClose }: { clubId: string; onClose: () => void }): ReactNode {
+  const feed = useApiQuery('GET /clubs/:clubId/calendar-feed', { clubId });
+  const create = useApiMutation('POST /clubs/:clubId/calendar-feed');
+  const revoke = useApiMutation('DELETE /clubs/:clubId/calendar-feed');
+  const url = feed.data?.code ? linkTo(`/calendar/${feed.data.code}.ics`) : null;
+  return (
+    <Sheet title="Subscribe to the calendar" onClose={onClose}>
+      <Loaded query={feed}>
+        {() => (
+          <SharedLink
+            url={url}
+            explanation="Add this address to your calendar app, and it follows the club’s schedule. Anyone who has it can read that schedule."
+            isBusy={create.isPending || revoke.isPending}
+            onCreate={() => create.mutate({ clubId })}
+            onRevoke={() => revoke.mutate({ clubId })}
+          />
+        )}
+      </Loaded>
+      {url && (
+        <Button
+          label="Open in my calendar"
+          onPress={() =>
+            Linking.openURL(url.replace(/^https?/, 'webcal')).catch(() =>
+              showFailure(new Error('No calendar app took it. Copy the link instead.')),
+            )
+          }
+        />
+      )}
+    </Sheet>
+  );
+}

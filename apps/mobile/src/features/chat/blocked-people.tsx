@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useApiMutation, useApiQuery } from '../../data';
+import { Avatar, Button, List, ListItem, Section } from '../../ui';
+
+export function BlockedPeople(): ReactNode {
+  const blocked = useApiQuery('GET /me/blocks').data?.items ?? [];
+  const unblock = useApiMutation('DELETE /me/blocks/:blockId');
+  if (blocked.length === 0) return null;
+  return (
+    <Section title="Blocked in chat">
+      <List>
+        {blocked.map(({ id, name }) => (
+          <ListItem
+            key={id}
+            leading={<Avatar name={name} />}
+            title={name}
+            trailing={<Button label="Unblock" onPress={() => unblock.mutate({ blockId: id })} />}
+          />
+        ))}
+      </List>
+    </Section>
+  );
+}

@@ -1,0 +1,131 @@
+import type { Lobby, Message, Tournament } from '@poker/contract';
+import { hasRole } from '@poker/rules';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useLocalSearchParams } from 'expo-router';
+import { Megaphone, MessageCircle } from 'lucide-react-native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { api, Loaded, LoadedScreen, useApiQuery, useLiveGroup, usePagedQuery, useTournament } from '../../data';
+import { EmptyState, IconButton, Screen } from '../../ui';
+import { Bubble } from './bubble';
+import { forgetOlderPages, LOBBY, MESSAGES } from './cache';
+import { Composer } from './composer';
+import { HostPostSheet } from './host-post-sheet';
+import { MessageMenu } from './message-menu';
+import { Notices } from './notices';
+import { updateLobby, useLobby } from './use-lobby';
+
+export function ChatScreen(): ReactNode {
+  const { tournamentId } = useLocalSearchParams<{ tournamentId: string }>();
+  const tournament = useTournament(tournamentId);
+  const lobby = useLobby(tournamentId);
+  const { error, refetch } = useApiQuery(LOBBY, { tournamentId });
+  const data = tournament.data && lobby && { tournament: tournament.data, lobby };
+  return (
+    <LoadedScreen
+      title="Lobby chat"
+      query={{ data, error: tournament.error ?? error, refetch: () => [tournament.refetch(), refetch()] }}
+    >
+      {(loaded) => <Chat {...loaded} />}
+    </LoadedScreen>
+  );
+}
+
+function Chat({ tournament, lobby }: { tournament: Tournament; lobby: Lobby }): ReactNode {
+  const { id: tournamentId, me } = tournament;
+  const isStaff = hasRole(me.role, 'staff');
+  const history = usePagedQuery(MESSAGES, { tournamentId });
+  const list = useRef<FlashListRef<Message>>(null);
+  const [chosen, setChosen] = useState<Message>();
+  const [replyTo, setReplyTo] = useState<Message>();
+  const [isPosting, setIsPosting] = useState(false);
+  const messages = (history.data ?? []).filter(({ authorId }) => !lobby.blockedPlayerIds.includes(authorId)).reverse();
+  useLiveGroup(isStaff ? `staff:${tournamentId}` : null);
+  useMarkRead(tournamentId, history.data?.[0]?.seq, lobby.unread > 0);
+  useEffect(() => () => forgetOlderPages(tournamentId), [tournamentId]);
+
+  function reply(): void {
+    setReplyTo(chosen);
+    setChosen(undefined);
+  }
+
+  return (
+    <Screen
+      title="Lobby chat"
+      subtitle={tournament.name}
+      parent={`/tournaments/${tournamentId}`}
+      holdsList
+      actions={
+        isStaff && <IconButton label="Post news or a poll" icon={Megaphone} onPress={() => setIsPosting(true)} />
+      }
+      footer={
+        <Composer
+          tournamentId={tournamentId}
+          isMuted={lobby.mutedPlayerIds.includes(me.playerId)}
+          replyTo={replyTo}
+          onReplyEnded={() => setReplyTo(undefined)}
+          onSent={() => list.current?.scrollToEnd()}
+        />
+      }
+    >
+      <Notices lobby={lobby} onChoose={setChosen} />
+      <Loaded query={history}>
+        {() =>
+          messages.length === 0 ? (
+            <EmptyState
+              icon={MessageCircle}
+              title="No messages yet"
+              message="Say hello. Everyone in the club can read this lobby."
+            />
+          ) : (
+            <FlashList
+              ref={list}
+              data={messages}
+              keyExtractor={({ id }) => id}
+              getItemType={({ poll }) => (poll ? 'poll' : 'text')}
+              keyboardShouldPersistTaps="handled"
+              maintainVisibleContentPosition={{ startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 }}
+              onStartReached={history.loadMore}
+              renderItem={({ item }) => (
+                <Bubble
+                  tournamentId={tournamentId}
+                  message={item}
+                  lobby={lobby}
+                  isMine={item.authorId === me.playerId}
+                  onPress={() => setChosen(item)}
+                />
+              )}
+            />
+          )
+        }
+      </Loaded>
+      {chosen && (
+        <MessageMenu
+          tournament={tournament}
+          lobby={lobby}
+          message={chosen}
+          onReply={reply}
+          onClose={() => setChosen(undefined)}
+        />
+      )}
+      {isPosting && <HostPostSheet tournamentId={tournamentId} onClose={() => setIsPosting(false)} />}
+    </Screen>
+  );
+}
+
+/** Tells the server when it counts something unread, and once more on leaving, rather than for every message. */
+function useMarkRead(tournamentId: string, latestSeq: number | undefined, hasUnread: boolean): void {
+  const markRead = useRef(() => {});
+  useEffect(() => {
+    markRead.current = () => {
+      if (latestSeq === undefined) return;
+      const done = (): void => updateLobby(tournamentId, () => ({ unread: 0 }));
+      // A failure only leaves the badge until the next visit.
+      api('PUT /tournaments/:tournamentId/lobby/read', { tournamentId, body: { seq: latestSeq } }).then(
+        done,
+        () => undefined,
+      );
+    };
+    if (hasUnread) markRead.current();
+  }, [tournamentId, latestSeq, hasUnread]);
+  useEffect(() => () => markRead.current(), []);
+}

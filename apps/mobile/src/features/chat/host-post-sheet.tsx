@@ -1,0 +1,60 @@
+import { CHAT_LIMITS } from '@poker/rules';
+import { Plus } from 'lucide-react-native';
+import { type ReactNode, useState } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { array, object } from 'yup';
+import { api, showOnForm, textWithin, useIdFor, useTypedForm } from '../../data';
+import { Button, FormField, Segments, Sheet } from '../../ui';
+import { receive } from './use-lobby';
+
+const KINDS = ['Host news', 'Poll'] as const;
+const schema = object({
+  body: textWithin(CHAT_LIMITS.body),
+  choices: array(object({ text: textWithin({ ...CHAT_LIMITS.pollOption, min: 0 }) })).required(),
+});
+
+export function HostPostSheet({ tournamentId, onClose }: { tournamentId: string; onClose: () => void }): ReactNode {
+  const [kind, setKind] = useState<(typeof KINDS)[number]>('Host news');
+  const form = useTypedForm(schema, { body: '', choices: [{ text: '' }, { text: '' }] });
+  const { control, formState } = form;
+  const { fields, append } = useFieldArray({ control, name: 'choices' });
+  const idFor = useIdFor();
+  const isPoll = kind === 'Poll';
+
+  const post = form.handleSubmit(async ({ body, choices }) => {
+    const options = choices.map(({ text }) => text).filter(Boolean);
+    if (isPoll && options.length < CHAT_LIMITS.pollOptions.min)
+      return form.setError('root', { message: 'Give at least two options.' });
+    const content = isPoll ? { body, options } : { body, isPinned: true };
+    await api('POST /tournaments/:tournamentId/messages', {
+      tournamentId,
+      body: { ...content, id: idFor(content) },
+    }).then(
+      (message) => {
+        receive(tournamentId, message);
+        onClose();
+      },
+      (error: Error) => showOnForm(form, error),
+    );
+  });
+
+  return (
+    <Sheet title="Post as host" error={formState.errors.root?.message} onClose={onClose}>
+      <Segments options={KINDS} value={kind} onChange={setKind} />
+      <FormField
+        control={control}
+        name="body"
+        label={isPoll ? 'Question' : 'News, pinned above the chat'}
+        multiline={!isPoll}
+      />
+      {isPoll &&
+        fields.map(({ id }, index) => (
+          <FormField key={id} control={control} name={`choices.${index}.text`} label={`Option ${index + 1}`} />
+        ))}
+      {isPoll && fields.length < CHAT_LIMITS.pollOptions.max && (
+        <Button label="Add an option" icon={Plus} variant="quiet" onPress={() => append({ text: '' })} />
+      )}
+      <Button label="Post" variant="primary" isBusy={formState.isSubmitting} onPress={post} />
+    </Sheet>
+  );
+}

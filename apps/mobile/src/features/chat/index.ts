@@ -1,0 +1,3 @@
+export { BlockedPeople } from './blocked-people';
+export { ChatButton } from './chat-button';
+export { ChatScreen } from './chat-screen';

@@ -1,0 +1,120 @@
+import type { Lobby, Message, Tournament } from '@poker/contract';
+import { hasRole } from '@poker/rules';
+import { Ban, Check, Flag, Lock, Pin, Reply, Trash2, VolumeX } from 'lucide-react-native';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { api, refresh, showFailure, useIsOnline } from '../../data';
+import { ConfirmDialog, ListItem, Sheet, showToast, Text } from '../../ui';
+import { Quote } from './bubble';
+import { LOBBY } from './cache';
+import { receive } from './use-lobby';
+
+const MESSAGE = '/tournaments/:tournamentId/messages/:messageId';
+
+interface Props {
+  tournament: Tournament;
+  lobby: Lobby;
+  message: Message;
+  onReply: () => void;
+  onClose: () => void;
+}
+
+export function MessageMenu({
+  tournament: { id: tournamentId, clubId, me },
+  lobby,
+  message,
+  onReply,
+  onClose,
+}: Props): ReactNode {
+  const { id: messageId, authorId: playerId, authorName, isPinned, poll } = message;
+  const [key, author] = [
+    { tournamentId, messageId },
+    { clubId, playerId },
+  ];
+  const [isMine, isStaff] = [playerId === me.playerId, hasRole(me.role, 'staff')];
+  const isMuted = lobby.mutedPlayerIds.includes(playerId);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const isOnline = useIsOnline();
+
+  const doing = (request: () => Promise<unknown>, confirmation?: string) => (): void => {
+    onClose();
+    request().then(() => {
+      if (confirmation) showToast(confirmation);
+      return refresh(LOBBY, 'GET /me/blocks');
+    }, showFailure);
+  };
+  const stored = (changed: Message): void => receive(tournamentId, changed);
+  const edit = (body: { isPinned?: boolean; isClosed?: boolean }): (() => void) =>
+    doing(() => api(`PATCH ${MESSAGE}`, { ...key, body }).then(stored));
+
+  if (isDeleting) {
+    return (
+      <ConfirmDialog
+        title="Delete this message?"
+        message="It goes for everyone, and from any reply that quotes it."
+        confirmLabel="Delete"
+        onConfirm={doing(() => api(`DELETE ${MESSAGE}`, key).then(stored))}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet title="Message" onClose={onClose}>
+      <Quote message={message} />
+      {isOnline ? (
+        <View>
+          <ListItem icon={Reply} title="Reply" onPress={onReply} />
+          {isStaff && (
+            <ListItem
+              icon={Pin}
+              title={isPinned ? 'Unpin' : 'Pin as host news'}
+              onPress={edit({ isPinned: !isPinned })}
+            />
+          )}
+          {isStaff && poll && (
+            <ListItem
+              icon={Lock}
+              title={poll.isClosed ? 'Reopen poll' : 'Close poll'}
+              onPress={edit({ isClosed: !poll.isClosed })}
+            />
+          )}
+          {lobby.reported.some(({ id }) => id === messageId) && (
+            <ListItem icon={Check} title="Dismiss report" onPress={doing(() => api(`DELETE ${MESSAGE}/report`, key))} />
+          )}
+          {!isMine && (
+            <ListItem
+              icon={Flag}
+              title="Report to staff"
+              onPress={doing(() => api(`PUT ${MESSAGE}/report`, key), 'Reported to the club’s staff.')}
+            />
+          )}
+          {!isMine && (
+            <ListItem
+              icon={Ban}
+              title={`Block ${authorName}`}
+              onPress={doing(
+                () => api('PUT /clubs/:clubId/players/:playerId/block', author),
+                'Blocked. You can unblock in Settings.',
+              )}
+            />
+          )}
+          {isStaff && !isMine && (
+            <ListItem
+              icon={VolumeX}
+              title={`${isMuted ? 'Unmute' : 'Mute'} ${authorName}`}
+              onPress={doing(
+                () => api(`${isMuted ? 'DELETE' : 'PUT'} /clubs/:clubId/players/:playerId/mute`, author),
+                isMuted ? 'They can post again.' : 'Muted in this club’s chats.',
+              )}
+            />
+          )}
+          {(isMine || isStaff) && (
+            <ListItem icon={Trash2} tone="bad" title="Delete message" onPress={() => setIsDeleting(true)} />
+          )}
+        </View>
+      ) : (
+        <Text tone="muted">Chat needs a connection.</Text>
+      )}
+    </Sheet>
+  );
+}

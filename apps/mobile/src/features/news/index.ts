@@ -1,0 +1,2 @@
+export { NewsTab } from './news-tab';
+export { RulesTab } from './rules-tab';

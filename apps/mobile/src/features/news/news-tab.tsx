@@ -1,0 +1,82 @@
+import type { Club, NewsPost } from '@poker/contract';
+import { hasRole, NOTICE_LIMITS } from '@poker/rules';
+import { Newspaper, Pencil, Plus, Trash2 } from 'lucide-react-native';
+import { type ReactNode, useState } from 'react';
+import { api, Loaded, newId, useApiMutation, usePagedQuery } from '../../data';
+import {
+  Avatar,
+  Button,
+  Card,
+  ConfirmDialog,
+  EmptyState,
+  formatDayAndTime,
+  IconButton,
+  ListItem,
+  LongList,
+  Row,
+  Text,
+} from '../../ui';
+import { WritingSheet } from './writing-sheet';
+
+export function NewsTab({ club }: { club: Club }): ReactNode {
+  const clubId = club.id;
+  const isStaff = hasRole(club.role, 'staff');
+  const news = usePagedQuery('GET /clubs/:clubId/news', { clubId });
+  const remove = useApiMutation('DELETE /clubs/:clubId/news/:postId');
+  const [writing, setWriting] = useState<Pick<NewsPost, 'id' | 'body'>>();
+  const [deletingId, setDeletingId] = useState<string>();
+
+  const header = (
+    <>
+      {news.data?.length === 0 && (
+        <EmptyState icon={Newspaper} title="No news yet" message="What the club’s staff post will appear here." />
+      )}
+      {isStaff && <Button label="Post news" icon={Plus} onPress={() => setWriting({ id: newId(), body: '' })} />}
+    </>
+  );
+  const controls = (post: NewsPost): ReactNode => (
+    <Row style={{ gap: 0, marginRight: -12 }}>
+      <IconButton label="Edit post" icon={Pencil} onPress={() => setWriting(post)} />
+      <IconButton label="Delete post" icon={Trash2} onPress={() => setDeletingId(post.id)} />
+    </Row>
+  );
+  return (
+    <>
+      <Loaded query={news}>
+        {(posts) => (
+          <LongList isSpaced items={posts} keyOf={({ id }) => id} header={header} onEndReached={news.loadMore}>
+            {(post) => (
+              <Card style={{ paddingTop: 6, gap: 0 }}>
+                <ListItem
+                  leading={<Avatar name={post.authorName} />}
+                  title={post.authorName}
+                  detail={formatDayAndTime(post.createdAt)}
+                  trailing={isStaff && controls(post)}
+                />
+                <Text selectable>{post.body}</Text>
+              </Card>
+            )}
+          </LongList>
+        )}
+      </Loaded>
+      {writing && (
+        <WritingSheet
+          label="News"
+          initial={writing.body}
+          limits={NOTICE_LIMITS.news}
+          save={(body) => api('PUT /clubs/:clubId/news/:postId', { clubId, postId: writing.id, body })}
+          onClose={() => setWriting(undefined)}
+        />
+      )}
+      {deletingId && (
+        <ConfirmDialog
+          title="Delete this post?"
+          message="It goes for every member."
+          confirmLabel="Delete"
+          onConfirm={() => remove.mutate({ clubId, postId: deletingId })}
+          onClose={() => setDeletingId(undefined)}
+        />
+      )}
+    </>
+  );
+}

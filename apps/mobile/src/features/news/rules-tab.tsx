@@ -1,0 +1,43 @@
+import type { Club } from '@poker/contract';
+import { hasRole, NOTICE_LIMITS } from '@poker/rules';
+import { Pencil, ScrollText } from 'lucide-react-native';
+import { type ReactNode, useState } from 'react';
+import { ScrollView } from 'react-native';
+import { api, Loaded, useApiQuery } from '../../data';
+import { Button, Card, EmptyState, Text } from '../../ui';
+import { WritingSheet } from './writing-sheet';
+
+export function RulesTab({ club: { id: clubId, role } }: { club: Club }): ReactNode {
+  const [isWriting, setIsWriting] = useState(false);
+  return (
+    <Loaded query={useApiQuery('GET /clubs/:clubId/rules', { clubId })}>
+      {(rules) => (
+        <>
+          <ScrollView contentContainerStyle={{ gap: 12, paddingBottom: 24 }}>
+            {rules.body ? (
+              <Card>
+                <Text selectable>{rules.body}</Text>
+              </Card>
+            ) : (
+              <EmptyState
+                icon={ScrollText}
+                title="No house rules yet"
+                message="The club’s staff can write them here."
+              />
+            )}
+            {hasRole(role, 'staff') && <Button label="Edit rules" icon={Pencil} onPress={() => setIsWriting(true)} />}
+          </ScrollView>
+          {isWriting && (
+            <WritingSheet
+              label="House rules"
+              initial={rules.body}
+              limits={NOTICE_LIMITS.rules}
+              save={(body) => api('PUT /clubs/:clubId/rules', { clubId, body })}
+              onClose={() => setIsWriting(false)}
+            />
+          )}
+        </>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReplyOf, TournamentCard } from '@poker/contract';
+import { type ReactNode, useState } from 'react';
+import { api, refresh } from '../../data';
+import { Avatar, Button, Card, FormError, ListItem } from '../../ui';
+import { useFloor } from '../floor';
+
+export type Holder = ReplyOf<'POST /clubs/:clubId/scans'> & { passCode: string };
+
+interface Props {
+  clubId: string;
+  holder: Holder;
+  tournaments: TournamentCard[];
+  onDone: (confirmation?: string) => void;
+}
+
+export function Scanned({ clubId, holder: { name, passCode, playerId }, tournaments, onDone }: Props): ReactNode {
+  const [failure, setFailure] = useState<string>();
+  const [memberId, setMemberId] = useState(playerId);
+  const fail = ({ message }: Error): void => setFailure(message);
+
+  async function addToClub(): Promise<string> {
+    const { id } = await api('POST /clubs/:clubId/players', { clubId, body: { passCode } });
+    setMemberId(id);
+    await refresh('GET /clubs/:clubId/players');
+    return id;
+  }
+
+  return (
+    <Card role="status" style={{ paddingTop: 6, gap: 8 }}>
+      <ListItem
+        leading={<Avatar name={name} size={48} />}
+        title={name}
+        detail={memberId ? 'Already a member' : 'Not a member yet'}
+      />
+      {tournaments.map((tournament, index) => (
+        <CheckInButton
+          key={tournament.id}
+          tournament={tournament}
+          isFirst={index === 0}
+          playerId={async () => memberId ?? addToClub()}
+          onRefused={fail}
+          onDone={() => onDone()}
+        />
+      ))}
+      {!memberId && (
+        <Button
+          label="Add to club"
+          variant={tournaments.length === 0 ? 'primary' : 'secondary'}
+          onPress={() => addToClub().then(() => onDone(`${name} is now a member`), fail)}
+        />
+      )}
+      <FormError message={failure} />
+    </Card>
+  );
+}
+
+interface CheckInProps {
+  tournament: TournamentCard;
+  isFirst: boolean;
+  playerId: () => Promise<string>;
+  onRefused: (error: Error) => void;
+  onDone: () => void;
+}
+
+function CheckInButton({ tournament, isFirst, playerId, onRefused, onDone }: CheckInProps): ReactNode {
+  const desk = useFloor(tournament.id).data;
+
+  async function checkIn(): Promise<void> {
+    const refusal = await desk?.attempt([{ type: 'checkIn', playerId: await playerId() }]);
+    if (refusal) throw new Error(refusal);
+    onDone();
+  }
+
+  return (
+    <Button
+      label={`Check in to ${tournament.name}`}
+      variant={isFirst ? 'primary' : 'secondary'}
+      disabled={!desk}
+      onPress={() => checkIn().catch(onRefused)}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { CameraOff, Settings } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { QrCamera, useCameraAccess } from '../../device/camera';
+import { openCameraSettings } from '../../device/qr-reader';
+import { Button, CARD_RADIUS, EmptyState, FIXED } from '../../ui';
+
+export function Viewfinder({ onCode }: { onCode: (text: string) => void }): ReactNode {
+  const access = useCameraAccess();
+  if (access === 'impossible') {
+    return (
+      <EmptyState
+        icon={CameraOff}
+        title="No camera at this address"
+        message="A browser allows its camera only over HTTPS. Type the code under the player’s pass instead."
+      />
+    );
+  }
+  if (access === 'denied') {
+    const where = openCameraSettings ? 'in Settings' : 'in your browser’s settings for this site';
+    return (
+      <EmptyState
+        icon={CameraOff}
+        title="Camera access is off"
+        message={`The camera is needed to read passes. Allow it ${where}, or type the code below.`}
+      >
+        {openCameraSettings && (
+          <Button label="Open settings" icon={Settings} variant="primary" onPress={openCameraSettings} />
+        )}
+      </EmptyState>
+    );
+  }
+  return (
+    <View role="img" aria-label="Camera" style={styles.view}>
+      {access === 'granted' && <QrCamera onCode={onCode} />}
+      <View style={styles.target} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { height: 260, borderRadius: CARD_RADIUS, overflow: 'hidden', backgroundColor: '#000' },
+  target: {
+    position: 'absolute',
+    alignSelf: 'center',
+    top: 35,
+    width: 190,
+    height: 190,
+    borderRadius: 24,
+    borderWidth: 3,
+    borderColor: FIXED.brass,
+  },
+});

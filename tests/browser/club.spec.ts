@@ -1,0 +1,83 @@
+import { button, createClub, createTournament, expect, field, test, text } from './support';
+
+const tab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
+
+test('staff write events, news and rules, and members see them as they land', async ({ phone, server }) => {
+  const { clubId, host, members } = await createClub(server, ['Ana']);
+  const [staff, player] = [await phone(host, `/clubs/${clubId}`), await phone(members[0], `/clubs/${clubId}`)];
+  const openTab = (name) => Promise.all([staff, player].map((page) => tab(page, name)));
+
+  await openTab('Calendar');
+  await button(staff, 'New event').click();
+  await field(staff, 'Title').fill('Winter final');
+  await staff.getByRole('radio', { name: 'Season final' }).click();
+  await staff.getByLabel('Starts at').fill('18:15');
+  await field(staff, 'Place').fill('The back room');
+  await button(staff, 'Save event').click();
+  await button(player, /^Winter final/).click();
+  await expect(player.getByRole('dialog')).toContainText(/18:15 – 21:15.*The back room/);
+  await button(player, 'Close').click();
+  await button(staff, /^Winter final/).click();
+  await button(staff, 'Delete').click();
+  await expect(text(player, 'Nothing is on this month.')).toBeVisible();
+  await button(player, 'Subscribe').click();
+  await button(player, 'Create link').click();
+  expect(await (await fetch(await text(player, /\.ics$/).textContent())).text()).toContain('BEGIN:VCALENDAR');
+  await button(player, 'Close').click();
+
+  await openTab('News');
+  await button(staff, 'Post news').click();
+  await field(staff, 'News').fill('New chips');
+  await button(staff, 'Publish').click();
+  await button(staff, 'Edit post').click();
+  await field(staff, 'News').fill('New cards');
+  await button(staff, 'Publish').click();
+  await expect(text(player, 'New cards')).toBeVisible();
+  await button(staff, 'Delete post').click();
+  await button(staff, 'Delete').click();
+  await expect(text(player, 'No news yet')).toBeVisible();
+
+  await openTab('Rules');
+  await button(staff, 'Edit rules').click();
+  await field(staff, 'House rules').fill('No phones on the table.');
+  await button(staff, 'Publish').click();
+  await expect(text(player, 'No phones on the table.')).toBeVisible();
+  await expect(button(player, 'Edit rules')).toHaveCount(0);
+});
+
+test('01:30Z on 9 January is on the 8th in New York, and the club’s zone is named elsewhere', async ({
+  phone,
+  server,
+}) => {
+  const club = await createClub(server, [], { timeZone: 'America/New_York' });
+  await createTournament(club, { startsAt: '2027-01-09T01:30:00Z' });
+  const prepare = (page) => page.clock.setSystemTime('2027-01-05T12:00:00Z');
+  const inNewYork = await phone(club.host, `/clubs/${club.clubId}`, { prepare, timezoneId: 'America/New_York' });
+  await tab(inNewYork, 'Calendar');
+  await expect(button(inNewYork, '8 January, Friday Deepstack')).toBeVisible();
+  await expect(text(await phone(club.host, `/clubs/${club.clubId}`), /2:30 · 20:30 in New York/)).toBeVisible();
+});
+
+test('staff copy the last tournament into a weekly series', async ({ phone, server }) => {
+  const club = await createClub(server);
+  await createTournament(club, { name: 'Fridays', buyIn: 1550 });
+  const page = await phone(club.host, `/clubs/${club.clubId}`);
+  await button(page, 'Copy the last one').click();
+  await button(page, 'Tables and repeating').click();
+  await field(page, 'Weeks in a row').fill('3');
+  await button(page, 'Create tournament').click();
+  await expect(page.getByRole('heading', { name: 'Fridays' })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('link', { name: /Fridays.*€15\.50/ })).toHaveCount(4);
+});
+
+test('the winner’s Results show first place and 21.00, and open the full result', async ({ phone, server }) => {
+  const club = await createClub(server, ['Ana', 'Ben', 'Cat']);
+  const page = await phone(club.members[0], '/results');
+  await expect(page.getByRole('group', { name: 'In the money' })).toContainText('–');
+  await (await createTournament(club)).finishInOrder(club.members.map(({ playerId }) => playerId));
+  await page.reload();
+  await expect(page.getByRole('group', { name: 'In the money' })).toContainText('100%');
+  await page.getByRole('link', { name: /^1st.*€10 buy-in.*€21$/ }).click();
+  await expect(text(page, '€9')).toBeVisible();
+});
