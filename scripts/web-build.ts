@@ -4,6 +4,7 @@ import { writeFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { generateSW } from 'workbox-build';
 import { EXPO_ENV, ROOT, run } from './run';
 
 export const WEB_DIR = join(ROOT, 'dist/web');
@@ -27,6 +28,7 @@ export async function buildWebIfStale(): Promise<void> {
     cwd: join(ROOT, 'apps/mobile'),
     env: { ...EXPO_ENV, TMPDIR },
   });
+  await writeServiceWorker(draft);
   await Promise.all(
     filesUnder(draft)
       .filter((file) => /\.(js|css|html|json|ttf|wasm)$/.test(file))
@@ -59,4 +61,22 @@ async function compress(file: string): Promise<void> {
   await writeFile(`${file}.br`, brotli);
   // Browsers accept brotli only over HTTPS and from localhost.
   await writeFile(`${file}.gz`, await promisify(gzip)(content));
+}
+
+/** Lets the app open with no connection. */
+async function writeServiceWorker(webDir: string): Promise<void> {
+  await generateSW({
+    globDirectory: webDir,
+    // Expo puts fonts under assets/…/node_modules, which is skipped by default.
+    globIgnores: [],
+    globPatterns: ['**/*.{html,js,ttf,wav,png,svg}', 'manifest.json'],
+    swDest: join(webDir, 'sw.js'),
+    maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
+    navigateFallback: 'index.html',
+    navigateFallbackDenylist: [/^\/(api|hub|calendar|oauth)\b/],
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    skipWaiting: true,
+    clientsClaim: true,
+  });
 }

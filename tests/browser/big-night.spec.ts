@@ -16,7 +16,14 @@ const FRIDAY = {
 
 test('a 47-player night, from check-in to the cash-up', async ({ server, phone }) => {
   const club = await createClub(server, [...NAMED, ...Array.from({ length: 32 }, (_, index) => `Member ${index + 1}`)]);
-  const night = await createTournament(club, FRIDAY);
+  const league = {
+    name: 'Winter',
+    seasonStart: '2027-01-01',
+    seasonEnd: '2027-06-01',
+    pointsTable: [25, 18, 15, 12, 10, 8, 6, 4, 2, 1],
+  };
+  const { id: leagueId } = await club.host.api('POST /clubs/:clubId/leagues', { clubId: club.clubId, body: league });
+  const night = await createTournament(club, { ...FRIDAY, leagueId });
   const id = Object.fromEntries(club.members.map(({ name, playerId }) => [name, playerId]));
   const guests = await Promise.all([1, 2, 3, 4, 5, 6].map((number) => club.addGuest(`Guest ${number}`)));
   const extras = [...club.members.slice(NAMED.length).map(({ playerId }) => playerId), ...guests];
@@ -169,5 +176,14 @@ test('a 47-player night, from check-in to the cash-up', async ({ server, phone }
       ['Cy', 32_000],
     ]);
     expect([result.at(-1).place, result.filter(({ isGuest }) => isGuest).length]).toEqual([47, 7]);
+  });
+
+  await test.step('the league gives the bubble 1.5 points each, and a correction shows its points first', async () => {
+    const { items } = await club.host.api('GET /leagues/:leagueId/standings', { leagueId });
+    expect(items.filter(({ name }) => ['Ida', 'Jon'].includes(name)).map(({ points }) => points)).toEqual([1.5, 1.5]);
+    await openTab(page, 'Log');
+    await button(page, /Bob knocked out/).click();
+    await page.getByRole('dialog').getByRole('button', { name: /^Undo/ }).click();
+    await expect(text(page, /Points: 25 → 0/)).toBeVisible();
   });
 });

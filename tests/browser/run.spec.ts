@@ -50,16 +50,13 @@ test('a director works offline through two levels and a reload, and every device
   const night = await createTournament(club);
   await night.sync([...ids.map((playerId) => ({ type: 'checkIn', playerId })), { type: 'start' }, { type: 'pause' }]);
   await night.act({ type: 'adjustClock', seconds: 2 - 20 * 60 });
-  const director = await phone(host, runScreen(night));
+  const director = await phone(host, runScreen(night), { serviceWorkers: 'allow' });
   const other = await phone(second, runScreen(night));
   await expect(text(director, 'Level 1 · 8 left')).toBeVisible();
 
   // An installed app has its own files with it. Here they are fetched around the dead network.
   const context = director.context();
-  await context.route(
-    (url) => !url.pathname.startsWith('/api/'),
-    async (route) => route.fulfill({ response: await route.fetch() }),
-  );
+  await director.evaluate(() => navigator.serviceWorker.ready.then(() => true));
   await context.setOffline(true);
   await expect(text(director, 'Offline', { exact: true })).toBeVisible();
   await button(director, 'Resume').click();

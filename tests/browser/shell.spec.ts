@@ -1,12 +1,15 @@
-import { expect } from '@playwright/test';
-import { apiFor, createClub, createTournament, PASSWORD, signUp } from '../../apps/server/src/testing';
-import { openAs, signIn, test } from './served-app';
+import { apiFor, createClub, createTournament, expect, PASSWORD, signIn, signUp, test } from './support';
 
 const EMPTY_HOME = 'No tournaments yet — browse your clubs';
 const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+async function openAs(page, person, path = '/') {
+  await page.goto(path);
+  await signIn(page, person);
+  await page.waitForURL(path);
+}
 const storedCache = (page) => page.evaluate(() => localStorage.getItem('poker.cache') ?? '');
 
-test('check 1: a new user signs up and Home shows the empty message', async ({ page, server }) => {
+test('a new user signs up and Home shows the empty message', async ({ page, server }) => {
   const taken = await signUp(server);
   await page.goto('/');
   await press(page, 'Create an account');

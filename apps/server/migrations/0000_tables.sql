@@ -97,6 +97,12 @@ CREATE TABLE "players" (
 	"since" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "display_links" (
+	"tournament_id" uuid PRIMARY KEY NOT NULL,
+	"code" text NOT NULL,
+	CONSTRAINT "display_links_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
 CREATE TABLE "actions" (
 	"tournament_id" uuid NOT NULL,
 	"seq" integer NOT NULL,
@@ -204,6 +210,7 @@ CREATE TABLE "entries" (
 	"holds_slot" boolean DEFAULT false NOT NULL,
 	"table_no" integer,
 	"seat_no" integer,
+	"moved_at_ms" bigint,
 	"place" integer,
 	"tie_size" integer DEFAULT 1 NOT NULL,
 	"winnings" bigint DEFAULT 0 NOT NULL,
@@ -250,6 +257,7 @@ ALTER TABLE "votes" ADD CONSTRAINT "votes_message_id_messages_id_fk" FOREIGN KEY
 ALTER TABLE "votes" ADD CONSTRAINT "votes_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "players" ADD CONSTRAINT "players_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "players" ADD CONSTRAINT "players_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "display_links" ADD CONSTRAINT "display_links_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "actions" ADD CONSTRAINT "actions_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "adjustments" ADD CONSTRAINT "adjustments_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "adjustments" ADD CONSTRAINT "adjustments_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -2,6 +2,7 @@ import { accountEndpoints } from './accounts';
 import { calendarEndpoints } from './calendar';
 import { chatEndpoints } from './chat';
 import { clubEndpoints } from './clubs';
+import { displayEndpoints } from './display';
 import { fileEndpoints } from './files';
 import { floorEndpoints } from './floor';
 import { leagueEndpoints } from './leagues';
@@ -19,6 +20,7 @@ export const endpoints = {
   ...calendarEndpoints,
   ...chatEndpoints,
   ...clubEndpoints,
+  ...displayEndpoints,
   ...fileEndpoints,
   ...floorEndpoints,
   ...leagueEndpoints,

@@ -3,6 +3,7 @@ export * from './all-endpoints';
 export * from './calendar';
 export * from './chat';
 export * from './clubs';
+export * from './display';
 export * from './endpoint';
 export * from './events';
 export * from './fields';

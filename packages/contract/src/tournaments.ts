@@ -38,6 +38,7 @@ export const entry = z.object({
   waitlistPos: z.int().nullable(),
   tableNo: z.int().nullable(),
   seatNo: z.int().nullable(),
+  movedAtMs: z.number().nullish().describe('When they last went from one seat to another'),
   place: z.int().nullable(),
   tieSize: z.int(),
   winnings: z.int(),

@@ -22,6 +22,8 @@ export const test = base.extend({
     { scope: 'worker', timeout: 120_000 },
   ],
 
+  baseURL: ({ server }, use) => use(server.url),
+
   /**
    * `phone(person, path)` opens the app in a browser context of its own, signed in unless `person` is null.
    * The test fails if any such page logs an error or calls another host.
@@ -59,3 +61,9 @@ export const text = (page, wanted, options) => page.getByText(wanted, options).f
 export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 
 export const field = (page, name) => page.getByRole('textbox', { name, exact: typeof name === 'string' });
+
+export async function signIn(page, { email, password }) {
+  await field(page, 'Email').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await button(page, 'Sign in').click();
+}

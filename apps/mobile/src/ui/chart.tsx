@@ -41,6 +41,7 @@ export function Chart({ label, values, range: [bottom, top], format = String }: 
           endSpacing={0}
           spacing={(plotWidth - 16) / Math.max(1, values.length - 1)}
           disableScroll
+          overflowBottom={8}
           color={accent}
           thickness={2.5}
           dataPointsColor={accent}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Touchable } from './button';
 import { Text } from './text';
-import { FIXED, TOUCH_SIZE, useColors } from './theme';
+import { TOUCH_SIZE, useColors } from './theme';
 
 interface SegmentsProps<Option extends string> {
   options: readonly Option[];
@@ -12,13 +12,12 @@ interface SegmentsProps<Option extends string> {
 
 export function Segments<Option extends string>({ options, value, onChange }: SegmentsProps<Option>): ReactNode {
   const colors = useColors();
+  // Too many for one row of a phone make rows of three, so that none is out of sight.
+  const minWidth = options.length > 4 ? '33%' : undefined;
   return (
-    <ScrollView
-      horizontal
+    <View
       role="tablist"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={{ flexGrow: 1 }}
-      style={{ flexGrow: 0, flexShrink: 0, borderRadius: 14, backgroundColor: colors.surface }}
+      style={{ flexDirection: 'row', flexWrap: 'wrap', borderRadius: 14, backgroundColor: colors.surface }}
     >
       {options.map((option) => (
         <Touchable
@@ -26,7 +25,7 @@ export function Segments<Option extends string>({ options, value, onChange }: Se
           role="tab"
           aria-selected={option === value}
           onPress={() => onChange(option)}
-          style={{ flexGrow: 1, minHeight: TOUCH_SIZE, padding: 3 }}
+          style={{ flexGrow: 1, minWidth, minHeight: TOUCH_SIZE, padding: 3 }}
         >
           <View
             style={[
@@ -40,7 +39,7 @@ export function Segments<Option extends string>({ options, value, onChange }: Se
           </View>
         </Touchable>
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
@@ -78,14 +77,16 @@ export function Chip({ label, name = label, role = 'radio', isChosen, disabled, 
         minWidth: TOUCH_SIZE + 4,
         maxWidth: '100%',
         minHeight: TOUCH_SIZE,
-        paddingHorizontal: 14,
+        paddingHorizontal: 12,
         borderRadius: 12,
         alignItems: 'center',
         justifyContent: 'center',
-        backgroundColor: isChosen ? FIXED.brass : colors.raised,
+        borderWidth: 2,
+        borderColor: isChosen ? colors.accent : colors.raised,
+        backgroundColor: colors.raised,
       }}
     >
-      <Text variant="strong" style={isChosen && { color: FIXED.onBrass }}>
+      <Text variant="strong" tone={isChosen ? 'accent' : 'text'}>
         {label}
       </Text>
     </Touchable>

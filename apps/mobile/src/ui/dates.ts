@@ -10,19 +10,21 @@ export function formatInstant(instant: Instant, options: Intl.DateTimeFormatOpti
   return format.format(new Date(instant));
 }
 
+export const HALF_A_YEAR_MS = 182 * 24 * 3_600_000;
+
 const TIME = { hour: 'numeric', minute: '2-digit' } as const;
 
 export const formatTime = (instant: Instant): string => formatInstant(instant, TIME);
 export const formatWeekday = (instant: Instant, weekday: 'short' | 'long' = 'short'): string =>
   formatInstant(instant, { weekday });
 
-/** "8 Jan", with the year unless it is this one. */
+/** "8 Jan", with the year once it is half a year away. */
 export function formatDay(instant: Instant, options: Intl.DateTimeFormatOptions = {}): string {
-  const isThisYear = new Date(instant).getFullYear() === new Date().getFullYear();
+  const isNear = Math.abs(new Date(instant).getTime() - Date.now()) < HALF_A_YEAR_MS;
   return formatInstant(instant, {
     day: 'numeric',
     month: 'short',
-    year: isThisYear ? undefined : 'numeric',
+    year: isNear ? undefined : 'numeric',
     ...options,
   });
 }

@@ -3,6 +3,7 @@ import { accountsFeature } from './accounts';
 import { calendarFeature } from './calendar';
 import { chatFeature } from './chat';
 import { clubsFeature } from './clubs';
+import { displayFeature } from './display';
 import { filesFeature } from './files';
 import { floorFeature } from './floor';
 import { leaguesFeature } from './leagues';
@@ -20,6 +21,7 @@ export const FEATURES: Feature[] = [
   calendarFeature,
   chatFeature,
   clubsFeature,
+  displayFeature,
   filesFeature,
   floorFeature,
   leaguesFeature,

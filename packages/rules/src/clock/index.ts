@@ -1,3 +1,4 @@
+export * from './announcements';
 export * from './clock';
 export * from './generator';
 export * from './presets';

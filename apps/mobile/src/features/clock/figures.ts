@@ -4,7 +4,7 @@ import { type FloorSummary, formatSeat } from '@poker/rules';
 export const myEntry = ({ entries, me }: Tournament): Entry | undefined =>
   entries.find(({ playerId }) => playerId === me.playerId);
 
-export function seatOf(entry: Entry | undefined): string | null {
+export function seatOf(entry: Pick<Entry, 'tableNo' | 'seatNo'> | undefined): string | null {
   const { tableNo, seatNo } = entry ?? {};
   return tableNo && seatNo ? formatSeat({ tableNo, seatNo }) : null;
 }

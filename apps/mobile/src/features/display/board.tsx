@@ -1,5 +1,5 @@
-import type { Tournament } from '@poker/contract';
-import { type FloorSummary, formatChips, formatMoney, isClosedAt, ordinal } from '@poker/rules';
+import type { Board as PublicBoard } from '@poker/contract';
+import { formatChips, formatMoney, isClosedAt, ordinal } from '@poker/rules';
 import type { ReactNode } from 'react';
 import { StyleSheet, type TextStyle, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +7,7 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { AlwaysDark, FIXED, FONT, formatTime, Row, Text, type Tone } from '../../ui';
 import { averageStack, Countdown, LevelProgress, TimeToBreak, useLevel, useNow } from '../clock';
 
-export type BoardData = FloorSummary & Pick<Tournament, 'name' | 'currency' | 'blindStructure' | 'anteType'>;
+export type BoardData = Omit<PublicBoard, 'moves'>;
 
 const PRIZES_SHOWN = 9;
 

@@ -7,6 +7,7 @@ import { holdScreen } from '../../device/room-screen';
 import { goBack } from '../../ui';
 import { useFloorView } from '../floor';
 import { Board } from './board';
+import { Ticker } from './ticker';
 
 export function DisplayScreen(): ReactNode {
   const { tournamentId } = useLocalSearchParams<{ tournamentId: string }>();
@@ -16,7 +17,7 @@ export function DisplayScreen(): ReactNode {
       {(night) => (
         <View style={{ flex: 1 }}>
           <StatusBar hidden />
-          <Board night={night} />
+          <Board night={night} footer={<Ticker moves={night.entries} />} />
           <Pressable
             role="button"
             aria-label="Close the display"

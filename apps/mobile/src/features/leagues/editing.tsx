@@ -3,11 +3,22 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { api, LoadedScreen, useApiMutation, useApiQuery } from '../../data';
-import { Button, Chip, Chips, ConfirmDialog, Disclosure, formatDay, goBack, localDay, Sheet, Text } from '../../ui';
+import {
+  Button,
+  Chip,
+  Chips,
+  ConfirmDialog,
+  Disclosure,
+  formatDay,
+  goBack,
+  HALF_A_YEAR_MS,
+  localDay,
+  Sheet,
+  Text,
+} from '../../ui';
 import { LeagueForm } from './league-form';
 import { StandingRow } from './standing-row';
 
-const HALF_A_YEAR_MS = 182 * 24 * 3_600_000;
 const ROWS_PREVIEWED = 30;
 const MULTIPLIERS = [0, 1, 1.5, 2, 3];
 

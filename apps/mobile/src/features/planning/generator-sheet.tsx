@@ -4,7 +4,7 @@ import { array, number, object } from 'yup';
 import { readWhole, useTypedForm, wholeWithin } from '../../data';
 import { Button, ChoiceField, FieldRow, FormField, Sheet } from '../../ui';
 
-export const HOURS = [1, 2, 3, 4, 5, 6, 8].map((hours) => [hours, `${hours} h`] as const);
+export const HOURS = [1, 2, 3, 4, 6, 8].map((hours) => [hours, `${hours} h`] as const);
 
 const NOT_CHIPS = 'List your chips’ values, such as 25, 100, 500.';
 

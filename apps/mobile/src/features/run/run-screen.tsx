@@ -3,6 +3,7 @@ import { ScanLine } from 'lucide-react-native';
 import { type ReactNode, useState } from 'react';
 import { Loaded } from '../../data';
 import { IconButton, Screen, Segments } from '../../ui';
+import { DisplayLinkButton } from '../display';
 import { DeskProvider, useFloor } from '../floor';
 import { CashTab } from './cash/cash-tab';
 import { ClockCard } from './clock-card';
@@ -34,7 +35,14 @@ export function RunScreen(): ReactNode {
       title="Run tournament"
       subtitle={tournament?.name}
       parent={`/tournaments/${tournamentId}`}
-      actions={tournament && <IconButton label="Scan passes" icon={ScanLine} onPress={scan} />}
+      actions={
+        tournament && (
+          <>
+            <DisplayLinkButton tournamentId={tournamentId} />
+            <IconButton label="Scan passes" icon={ScanLine} onPress={scan} />
+          </>
+        )
+      }
       holdsList
     >
       <Loaded query={query}>

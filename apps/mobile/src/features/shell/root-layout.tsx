@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { queryClient, useDataReady } from '../../data';
+import { keepAppOnDevice } from '../../device/offline-app';
 import { ToastHost, useColors, useFontsReady } from '../../ui';
 import { useOutboxSending } from '../floor';
 import { NotificationToasts } from '../notifications';
@@ -11,6 +12,7 @@ import { Guard } from './guard';
 import { OfflineBar } from './offline-bar';
 
 void SplashScreen.preventAutoHideAsync();
+keepAppOnDevice();
 
 export function RootLayout(): ReactNode {
   const { background, surface, text, line, accent } = useColors();

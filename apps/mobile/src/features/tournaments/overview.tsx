@@ -1,7 +1,7 @@
 import type { Tournament } from '@poker/contract';
 import { formatMoney, hasRole } from '@poker/rules';
 import { router } from 'expo-router';
-import { ClipboardList, Copy, Layers, Maximize, Pencil, Timer, Trophy } from 'lucide-react-native';
+import { ClipboardList, Copy, Layers, Maximize, MessageCircle, Pencil, Timer, Trophy } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, clubTime, formatDayAndTime, List, ListItem, Pill, Row, StatTiles, Text } from '../../ui';
@@ -40,6 +40,7 @@ export function Overview({ tournament, isClosed }: { tournament: Tournament; isC
       />
       <List>
         {!isOver && <ListItem role="link" icon={Timer} title="Live clock" onPress={open(`${address}/clock`)} />}
+        <ListItem role="link" icon={MessageCircle} title="Lobby chat" onPress={open(`${address}/chat`)} />
         {!isOver && <ListItem role="link" icon={Maximize} title="Display" onPress={open(`${address}/display`)} />}
         <ListItem role="link" icon={Layers} title="Blind structure" onPress={open(`${address}/structure`)} />
         {leagueId && <ListItem role="link" icon={Trophy} title="League table" onPress={open(`/leagues/${leagueId}`)} />}

@@ -3,21 +3,19 @@ import { formatMoney, isClosedAt, plural } from '@poker/rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card, clubTime, formatDay, formatTime, formatWeekday, Pill, Text, Tile, Touchable } from '../../ui';
+import { Card, clubTime, formatDay, formatTime, formatWeekday, localDay, Pill, Text, Tile, Touchable } from '../../ui';
 import { useNow } from '../clock';
 import { RegisterButton } from './register-button';
 import { entryBadge, STATUS_BADGES } from './standing';
-
-const WEEK_MS = 7 * 24 * 3_600_000;
 
 export function TournamentRow({ card }: { card: TournamentCard }): ReactNode {
   const { startsAt, status } = card;
   const isClosed = useNow((nowMs) => isClosedAt(card.entriesCloseAtMs, nowMs));
   const badge = status === 'cancelled' ? null : entryBadge(card.myEntry, isClosed);
-  const isThisWeek = Math.abs(Date.parse(startsAt) - Date.now()) < WEEK_MS;
+  const isThisMonth = localDay(startsAt).slice(0, 7) === localDay(Date.now()).slice(0, 7);
   const field = card.slotsTaken < card.capacity ? `${card.slotsTaken} of ${card.capacity}` : `Full (${card.capacity})`;
   const facts = [
-    isThisWeek ? formatTime(startsAt) : `${formatDay(startsAt)}, ${formatTime(startsAt)}`,
+    isThisMonth ? formatTime(startsAt) : `${formatDay(startsAt)}, ${formatTime(startsAt)}`,
     clubTime(startsAt, card.timeZone),
     card.buyIn > 0 ? formatMoney(card.buyIn, card.currency) : 'Free',
     isClosed ? plural(card.fieldSize, 'player') : field,

@@ -1,6 +1,7 @@
 import { FLOOR_STATES, type FloorSettings, type FloorSummary, REGISTRATIONS, TOURNAMENT_STATUSES } from '@poker/rules';
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   check,
   doublePrecision,
@@ -74,6 +75,7 @@ export const entries = pgTable(
     holdsSlot: boolean().notNull().default(false),
     tableNo: integer(),
     seatNo: integer(),
+    movedAtMs: bigint({ mode: 'number' }),
     place: integer(),
     tieSize: integer().notNull().default(1),
     winnings: money(),

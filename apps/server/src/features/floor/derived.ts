@@ -102,7 +102,9 @@ async function saveEntries(
     on conflict (tournament_id, player_id) do update
     set version = excluded.version, floor_state = excluded.floor_state, holds_slot = excluded.holds_slot,
       table_no = excluded.table_no, seat_no = excluded.seat_no, place = excluded.place, tie_size = excluded.tie_size,
-      winnings = excluded.winnings, bounties = excluded.bounties, knockouts = excluded.knockouts`);
+      winnings = excluded.winnings, bounties = excluded.bounties, knockouts = excluded.knockouts,
+      moved_at_ms = case when entries.table_no <> excluded.table_no or entries.seat_no <> excluded.seat_no
+        then ${Date.now()} else entries.moved_at_ms end`);
 
   const seatings = changed.flatMap(({ playerId, tableNo, seatNo }) => {
     const old = was.get(playerId);

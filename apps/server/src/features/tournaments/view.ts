@@ -107,6 +107,7 @@ function toEntry(
     ...standingOf(entry, areEntriesClosed),
     tableNo,
     seatNo,
+    movedAtMs: entry?.movedAtMs ?? undefined,
     tieSize,
     winnings,
     bounties,

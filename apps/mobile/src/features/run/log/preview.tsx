@@ -5,6 +5,7 @@ import {
   type EntryChange,
   type Floor,
   type FloorEntry,
+  formatPoints,
   ordinal,
   record,
   summarise,
@@ -13,6 +14,7 @@ import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { Button, FormError, ListItem, Text } from '../../../ui';
 import { type Desk, useDesk } from '../../floor';
+import { usePoints } from './use-points';
 
 const SHOWN = 25;
 
@@ -42,6 +44,10 @@ function Changes({ after }: { after: Floor }): ReactNode {
   const { floor, nameOf, money } = desk;
   const [was, now] = [summarise(floor), summarise(after)];
   const changes = changedEntries(floor, after);
+  const pointsOn = usePoints(desk.tournament);
+  const [pointsBefore, pointsAfter] = [pointsOn(floor), pointsOn(after)];
+  const points = ({ playerId }: EntryChange): string | null =>
+    arrow('Points', formatPoints(pointsBefore.get(playerId) ?? 0), formatPoints(pointsAfter.get(playerId) ?? 0));
   const overall = [
     arrow('Status', was.status, now.status),
     arrow('Prize pool', money(was.prizePool), money(now.prizePool)),
@@ -52,7 +58,11 @@ function Changes({ after }: { after: Floor }): ReactNode {
         <ListItem key={line} title={line} tone="accent" />
       ))}
       {changes.slice(0, SHOWN).map((change) => (
-        <ListItem key={change.playerId} title={nameOf(change.playerId)} detail={describeChange(change, desk)} />
+        <ListItem
+          key={change.playerId}
+          title={nameOf(change.playerId)}
+          detail={[describeChange(change, desk), points(change)].filter(Boolean).join('\n')}
+        />
       ))}
       {changes.length > SHOWN && <Text tone="muted">And {changes.length - SHOWN} more.</Text>}
       {changes.length === 0 && <Text tone="muted">Nobody’s place or winnings change.</Text>}

@@ -1,0 +1,31 @@
+import { Tv } from 'lucide-react-native';
+import { type ReactNode, useState } from 'react';
+import { Loaded, linkTo, useApiMutation, useApiQuery } from '../../data';
+import { IconButton, SharedLink, Sheet } from '../../ui';
+
+export function DisplayLinkButton({ tournamentId }: { tournamentId: string }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const link = useApiQuery('GET /tournaments/:tournamentId/display-link', { tournamentId }, { enabled: isOpen });
+  const create = useApiMutation('POST /tournaments/:tournamentId/display-link');
+  const revoke = useApiMutation('DELETE /tournaments/:tournamentId/display-link');
+  return (
+    <>
+      <IconButton label="Show on a TV" icon={Tv} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title="Show on a TV" onClose={() => setIsOpen(false)}>
+          <Loaded query={link}>
+            {({ code }) => (
+              <SharedLink
+                url={code && linkTo(`/tv/${code}`)}
+                explanation="Anyone with the link sees the clock, the prizes and who is moving tables, with no sign-in."
+                isBusy={create.isPending || revoke.isPending}
+                onCreate={() => create.mutate({ tournamentId })}
+                onRevoke={() => revoke.mutate({ tournamentId })}
+              />
+            )}
+          </Loaded>
+        </Sheet>
+      )}
+    </>
+  );
+}

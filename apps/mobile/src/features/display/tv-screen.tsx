@@ -1,0 +1,47 @@
+import type { Board as PublicBoard } from '@poker/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { Volume2, VolumeX } from 'lucide-react-native';
+import { type ReactNode, useEffect } from 'react';
+import { LoadedScreen, linkTo, queryClient, queryKeyOf, useApiQuery, useLiveGroup } from '../../data';
+import { holdScreen } from '../../device/room-screen';
+import { Button, QrCode } from '../../ui';
+import { Board, useBoardUnit, Words } from './board';
+import { Ticker } from './ticker';
+import { useAnnouncements } from './use-announcements';
+
+const ROUTE = 'GET /displays/:code';
+
+/** The room's display, which needs no sign-in. */
+export function TvScreen(): ReactNode {
+  const { code } = useLocalSearchParams<{ code: string }>();
+  useEffect(() => holdScreen(false), []);
+  useLiveGroup(`display:${code}`, (event) => {
+    if (event.type !== 'display' || event.code !== code) return;
+    queryClient.setQueryData<PublicBoard>(queryKeyOf(ROUTE, { code }), (held) =>
+      held && held.version > event.board.version ? held : event.board,
+    );
+  });
+  return (
+    <LoadedScreen title="Display" query={useApiQuery(ROUTE, { code })}>
+      {(night) => <Board night={night} footer={<Footer night={night} url={linkTo(`/tv/${code}`)} />} />}
+    </LoadedScreen>
+  );
+}
+
+function Footer({ night, url }: { night: PublicBoard; url: string }): ReactNode {
+  const { unit, isUpright } = useBoardUnit();
+  const [isSoundOn, toggleSound] = useAnnouncements(night);
+  return (
+    <Ticker moves={night.moves}>
+      <Button label={isSoundOn ? 'Mute' : 'Enable sound'} icon={isSoundOn ? VolumeX : Volume2} onPress={toggleSound} />
+      {!isUpright && (
+        <>
+          <Words size={1.5} tone="muted" weight="regular">
+            Follow on your phone
+          </Words>
+          <QrCode value={url} size={7 * unit} label="QR code of this display" />
+        </>
+      )}
+    </Ticker>
+  );
+}

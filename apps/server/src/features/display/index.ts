@@ -1,0 +1,1 @@
+export { displayFeature } from './routes';

@@ -1,0 +1,32 @@
+import { eq } from 'drizzle-orm';
+import { newLinkCode } from '../../auth/codes';
+import type { Db } from '../../db/database';
+import { displayLinks } from '../../db/schema/display';
+import { announceStale, recheckAccess } from '../../live/announce';
+import { Refused } from '../../refused';
+
+export async function loadLink(db: Db, tournamentId: string): Promise<{ code: string | null }> {
+  const [link] = await db.select().from(displayLinks).where(eq(displayLinks.tournamentId, tournamentId));
+  return { code: link?.code ?? null };
+}
+
+/** A link that is already on stays as it is, since a TV may be showing it. */
+export async function switchOn(db: Db, tournamentId: string): Promise<{ code: string | null }> {
+  await db.insert(displayLinks).values({ tournamentId, code: newLinkCode() }).onConflictDoNothing();
+  return loadLink(db, tournamentId);
+}
+
+export function revoke(db: Db, tournamentId: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    const [link] = await tx.delete(displayLinks).where(eq(displayLinks.tournamentId, tournamentId)).returning();
+    if (!link) return;
+    await announceStale(tx, `display:${link.code}`, 'GET /displays/:code');
+    await recheckAccess(tx, `display:${link.code}`);
+  });
+}
+
+export async function tournamentShownAt(db: Db, code: string): Promise<string> {
+  const [link] = await db.select().from(displayLinks).where(eq(displayLinks.code, code));
+  if (!link) throw new Refused(404, 'link-revoked', 'This display is switched off. Ask the host for its link.');
+  return link.tournamentId;
+}
