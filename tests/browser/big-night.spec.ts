@@ -182,8 +182,8 @@ test('a 47-player night, from check-in to the cash-up', async ({ server, phone }
     const { items } = await club.host.api('GET /leagues/:leagueId/standings', { leagueId });
     expect(items.filter(({ name }) => ['Ida', 'Jon'].includes(name)).map(({ points }) => points)).toEqual([1.5, 1.5]);
     await openTab(page, 'Log');
-    await button(page, /Bob knocked out/).click();
-    await page.getByRole('dialog').getByRole('button', { name: /^Undo/ }).click();
+    await button(page, /Bob and Cy knocked out/).click();
+    await button(page, 'Undo this line').click();
     await expect(text(page, /Points: 25 → 0/)).toBeVisible();
   });
 });
