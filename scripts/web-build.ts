@@ -74,6 +74,7 @@ async function writeServiceWorker(webDir: string): Promise<void> {
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
     navigateFallback: 'index.html',
     navigateFallbackDenylist: [/^\/(api|hub|calendar|oauth)\b/],
+    importScripts: ['push-worker.js'],
     inlineWorkboxRuntime: true,
     sourcemap: false,
     skipWaiting: true,

@@ -14,10 +14,10 @@ test('a new user signs up and Home shows the empty message', async ({ page, serv
   await page.goto('/');
   await press(page, 'Create an account');
   await page.getByLabel('Email').fill(taken.email);
-  await page.getByLabel('Password').fill('short');
+  await page.getByLabel('Password', { exact: true }).fill('short');
   await press(page, 'Continue');
   await expect(page.getByText('Use at least 8 characters.')).toBeVisible();
-  await page.getByLabel('Password').fill(PASSWORD);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await press(page, 'Continue');
   await page.getByLabel('Display name').fill('Maya R.');
   await press(page, 'Create account');
@@ -65,15 +65,15 @@ test('an expired session returns to sign-in, then to where it was', async ({ pag
 test('a slow request times out after 10 seconds and can be retried', async ({ page, server }) => {
   await page.clock.install();
   await openAs(page, await signUp(server));
-  await page.route('**/api/me/notifications', () => {});
-  await press(page, 'Notifications');
+  await page.route('**/api/me/results', () => {});
+  await page.getByRole('tab', { name: 'Results' }).click();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await page.clock.runFor(1_000);
   await page.clock.fastForward(10_000);
   await expect(page.getByText('The server took too long to answer.')).toBeVisible();
   await page.unrouteAll();
   await press(page, 'Try again');
-  await expect(page.getByText('Nothing yet')).toBeVisible();
+  await expect(page.getByText('No results yet')).toBeVisible();
 });
 
 test('the pass opens with the server away, and can be reset once it is back', async ({ page, server }) => {

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { openEmbedded } from '../../apps/server/src/db/embedded';
-import { apiFor, createClub, createTestStorage, createTournament } from '../../apps/server/src/testing';
+import { apiFor, createClub, createTestStorage, createTournament, signUp } from '../../apps/server/src/testing';
 import { launch } from './support';
 
 async function newStorage() {
@@ -56,4 +56,16 @@ test('every commit to the embedded database is synced to disk', async () => {
   expect(fsync.mock.calls.length).toBeGreaterThanOrEqual(10);
   fsync.mockRestore();
   await database.close();
+});
+
+test('the operator prints a reset link whether or not the server is running', async () => {
+  const storage = await newStorage();
+  const server = await launch(storage);
+  const { email } = await signUp(server);
+  const codeFrom = async () =>
+    (await launch(storage, 'reset-link', email)).output.match(/\/auth\/reset\?code=(\S+)/)[1];
+  const body = { code: await codeFrom(), password: 'another password' };
+  expect(await apiFor(server)('POST /auth/reset-password', { body })).toHaveProperty('token');
+  await server.stop();
+  expect(await codeFrom()).not.toBe(body.code);
 });

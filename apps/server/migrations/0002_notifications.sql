@@ -1,9 +1,9 @@
-CREATE FUNCTION announce_notification() RETURNS trigger LANGUAGE plpgsql AS $$
+CREATE FUNCTION wake_sender() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  PERFORM pg_notify('notifications', json_build_object('id', NEW.id, 'userId', NEW.user_id)::text);
+  PERFORM pg_notify('notifications', '');
   RETURN NULL;
 END $$;
 --> statement-breakpoint
 
-CREATE TRIGGER announce_notification AFTER INSERT ON notifications
-  FOR EACH ROW EXECUTE FUNCTION announce_notification();
+-- Postgres sends equal payloads once a transaction, so 500 rows are one wake-up.
+CREATE TRIGGER wake_sender AFTER INSERT ON notifications FOR EACH ROW EXECUTE FUNCTION wake_sender();

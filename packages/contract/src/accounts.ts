@@ -13,7 +13,14 @@ export const newPassword = z.string().min(LIMITS.password.min).max(LIMITS.passwo
 export const displayName = line(LIMITS.displayName);
 export const session = z.object({ token: z.string() });
 
-const me = z.object({ id, email: z.string().nullable(), displayName: z.string(), passCode: z.string() });
+const me = z.object({
+  id,
+  email: z.string().nullable(),
+  displayName: z.string(),
+  passCode: z.string(),
+  isEmailVerified: z.boolean(),
+  needsName: z.boolean().describe('True until someone who came through a provider has chosen a name'),
+});
 export type Me = z.infer<typeof me>;
 
 export const accountEndpoints = {
@@ -32,4 +39,15 @@ export const accountEndpoints = {
   'POST /auth/sign-out': { summary: 'End this session', access: 'signedIn' },
   'GET /me': { summary: 'Your account', access: 'signedIn', reply: me },
   'PATCH /me': { summary: 'Change your display name', access: 'signedIn', body: z.object({ displayName }), reply: me },
+  'PUT /me/password': {
+    summary: 'Change your password, ending your other sessions',
+    access: 'signedIn',
+    body: z.object({ current: z.string().min(1).max(LIMITS.password.max), password: newPassword }),
+  },
+  'GET /me/data': {
+    summary: 'All that is stored about you',
+    access: 'signedIn',
+    reply: z.record(z.string(), z.unknown()),
+  },
+  'DELETE /me': { summary: 'Delete your account. Results stay under "Deleted player"', access: 'signedIn', reply: me },
 } satisfies Endpoints;

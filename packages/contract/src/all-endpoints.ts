@@ -5,7 +5,9 @@ import { clubEndpoints } from './clubs';
 import { displayEndpoints } from './display';
 import { fileEndpoints } from './files';
 import { floorEndpoints } from './floor';
+import { identityEndpoints } from './identities';
 import { leagueEndpoints } from './leagues';
+import { mailEndpoints } from './mail';
 import { newsEndpoints } from './news';
 import { notificationEndpoints } from './notifications';
 import { passEndpoints } from './pass';
@@ -23,7 +25,9 @@ export const endpoints = {
   ...displayEndpoints,
   ...fileEndpoints,
   ...floorEndpoints,
+  ...identityEndpoints,
   ...leagueEndpoints,
+  ...mailEndpoints,
   ...newsEndpoints,
   ...notificationEndpoints,
   ...passEndpoints,

@@ -1,24 +1,62 @@
 import { z } from 'zod';
 import type { Endpoints } from './endpoint';
-import { id, instant, itemsOf } from './fields';
+import { id, instant, itemsOf, line } from './fields';
 
-export const NOTIFICATION_KINDS = ['registration', 'seating', 'chat', 'newTournaments'] as const;
-export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+const preferences = z.object({
+  registration: z.boolean(),
+  seating: z.boolean(),
+  chat: z.boolean(),
+  newTournaments: z.boolean(),
+});
+export type NotificationPrefs = z.infer<typeof preferences>;
+export type NotificationKind = keyof NotificationPrefs;
 
 const notification = z.object({
   id: z.int(),
-  kind: z.enum(NOTIFICATION_KINDS),
+  kind: preferences.keyof(),
   title: z.string(),
   body: z.string(),
   tournamentId: id,
-  createdAt: instant,
 });
 export type Notification = z.infer<typeof notification>;
 
+const device = z.discriminatedUnion('service', [
+  z.object({
+    service: z.literal('expo'),
+    token: z.string().regex(/^Expo(nent)?PushToken\[[\w-]{1,100}\]$/, 'must be an Expo push token'),
+  }),
+  z.object({
+    service: z.literal('web'),
+    token: line({ min: 1, max: 2_000 }).describe('The subscription’s endpoint'),
+    keys: z.object({ p256dh: z.string().regex(/^[\w-]{87}=?$/), auth: z.string().regex(/^[\w-]{22}=*$/) }),
+  }),
+]);
+export type Device = z.infer<typeof device>;
+
 export const notificationEndpoints = {
   'GET /me/notifications': {
-    summary: 'Your notifications, latest first',
+    summary: 'Your latest notifications',
     access: 'signedIn',
-    reply: itemsOf(notification),
+    reply: itemsOf(notification.extend({ createdAt: instant, isRead: z.boolean() })),
+  },
+  'PUT /me/notifications/read': {
+    summary: 'Mark these notifications read',
+    access: 'signedIn',
+    body: z.object({ ids: z.array(z.int()).max(100) }),
+  },
+  'GET /me/notification-prefs': {
+    summary: 'Which kinds are sent to you, and the key to subscribe to Web Push with',
+    access: 'signedIn',
+    reply: preferences.extend({ webPushKey: z.string() }),
+  },
+  'PATCH /me/notification-prefs': {
+    summary: 'Switch kinds on or off',
+    access: 'signedIn',
+    body: preferences.partial(),
+  },
+  'PUT /me/device': {
+    summary: 'Push to this device for as long as this session lasts',
+    access: 'signedIn',
+    body: device,
   },
 } satisfies Endpoints;

@@ -10,12 +10,10 @@ const NETWORK_NOISE =
   /^(Failed to load resource: (net::|the server responded with a status of 4)|WebSocket connection to)/;
 
 export const test = base.extend({
-  /** Settings for the server, such as `test.use({ serverEnv: { SMTP_URL } })`. */
-  serverEnv: [{}, { option: true, scope: 'worker' }],
-
   server: [
-    async ({ serverEnv }, use) => {
-      const server = await startTestServer({ webDir: WEB_DIR, env: serverEnv });
+    // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern
+    async ({}, use) => {
+      const server = await startTestServer({ webDir: WEB_DIR });
       await use(server);
       await server.stop();
     },

@@ -1,4 +1,4 @@
-import { randomBytes, randomInt } from 'node:crypto';
+import { createHash, randomBytes, randomInt } from 'node:crypto';
 import { PASS_CODE_LENGTH } from '@poker/rules';
 
 // No 0, O, 1, I or L, since a pass may be read aloud and typed.
@@ -9,3 +9,6 @@ export const newPassCode = (): string =>
 
 /** The unguessable part of a link. */
 export const newLinkCode = (): string => randomBytes(16).toString('base64url');
+
+export const sha256 = (text: string, encoding: 'base64url' | 'hex' = 'base64url'): string =>
+  createHash('sha256').update(text).digest(encoding);

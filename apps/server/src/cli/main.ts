@@ -1,4 +1,5 @@
 import { StartupError } from '../config';
+import { command } from './commands';
 import { HELP, readOptions } from './options';
 import { serve, serveDemo } from './serve';
 
@@ -21,6 +22,6 @@ export async function main(installation: Installation): Promise<void> {
 async function dispatch({ defaultDataDir, webDir }: Installation): Promise<void> {
   const { config, isDemo, wantsHelp, words } = readOptions(process.argv.slice(2), process.env, defaultDataDir);
   if (wantsHelp) return console.log(HELP);
-  if (words.length > 0) throw new StartupError(`There is no command "${words[0]}". See --help.`);
+  if (words.length > 0) return console.log(await command(config, words));
   await (isDemo ? serveDemo : serve)({ ...config, webDir: await webDir() });
 }

@@ -2,7 +2,9 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { type Config, StartupError } from '../config';
 
-export const HELP = `Usage: poker-companion [options]
+export const HELP = `Usage: poker-companion [options] [command]
+
+  reset-link EMAIL     Print a one-time link that resets this account's password
 
   --demo               Open a throwaway sample club; real data is not touched
   --lan                Let phones on this network connect

@@ -3,13 +3,16 @@ import { networkInterfaces, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { type Config, StartupError } from '../config';
 import { type RunningServer, startServer } from '../server';
+import { acceptCommands } from './commands';
 
 /** Serves until the process is told to stop. */
 export async function serve(config: Config): Promise<void> {
   const stopped = untilSignal();
   const server = await start(config);
+  const commands = await acceptCommands(server.services);
   printAddresses(config, server.port);
   await stopped;
+  commands?.close();
   await server.stop();
 }
 

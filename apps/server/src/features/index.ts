@@ -6,7 +6,9 @@ import { clubsFeature } from './clubs';
 import { displayFeature } from './display';
 import { filesFeature } from './files';
 import { floorFeature } from './floor';
+import { identitiesFeature } from './identities';
 import { leaguesFeature } from './leagues';
+import { mailFeature } from './mail';
 import { newsFeature } from './news';
 import { notificationsFeature } from './notifications';
 import { passFeature } from './pass';
@@ -24,7 +26,9 @@ export const FEATURES: Feature[] = [
   displayFeature,
   filesFeature,
   floorFeature,
+  identitiesFeature,
   leaguesFeature,
+  mailFeature,
   newsFeature,
   notificationsFeature,
   passFeature,

@@ -1,3 +1,4 @@
 export * from './people';
+export * from './providers';
 export * from './server';
 export * from './tournaments';

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
@@ -30,14 +32,24 @@ export async function createTestStorage() {
   };
 }
 
+/** Found beforehand, because the server must know its own address. */
+async function freePort() {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address();
+  await once(probe.close(), 'close');
+  return port;
+}
+
 /** The real server, on a free port and a database of its own. */
 export async function startTestServer(overrides = {}) {
   const { remove, ...storage } = await createTestStorage();
-  const config = { port: 0, host: '127.0.0.1', logLevel: 'error', env: {}, ...storage, ...overrides };
+  const port = await freePort();
+  const url = `http://127.0.0.1:${port}`;
+  const config = { port, publicUrl: url, host: '127.0.0.1', logLevel: 'error', env: {}, ...storage, ...overrides };
   let running = await startServer(config);
-  const { port } = running;
   return {
-    url: `http://127.0.0.1:${port}`,
+    url,
     config,
     get services() {
       return running.services;
@@ -46,7 +58,7 @@ export async function startTestServer(overrides = {}) {
     async restart(whileDown = () => {}) {
       await running.stop();
       await whileDown();
-      running = await startServer({ ...config, port });
+      running = await startServer(config);
     },
     async stop() {
       await running.stop();

@@ -4,6 +4,8 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { api, beginSession } from '../../data';
 import { Button, FormError, FormField, Text } from '../../ui';
+import { EmailSheet } from './email-sheet';
+import { ProviderButtons } from './provider-buttons';
 import { type Credentials, nameSchema, signInSchema, signUpSchema } from './schemas';
 
 type Step = 'signIn' | 'signUp' | 'name';
@@ -12,6 +14,7 @@ type Step = 'signIn' | 'signUp' | 'name';
 export function AccountForm(): ReactNode {
   const [step, setStep] = useState<Step>('signIn');
   const [failure, setFailure] = useState<string>();
+  const [hasForgotten, setHasForgotten] = useState(false);
   const isNew = step !== 'signIn';
   const credentials = useForm<Credentials>({
     resolver: yupResolver(isNew ? signUpSchema : signInSchema),
@@ -98,6 +101,17 @@ export function AccountForm(): ReactNode {
         label={isNew ? 'I have an account' : 'Create an account'}
         onPress={() => goTo(isNew ? 'signIn' : 'signUp')}
       />
+      <ProviderButtons />
+      {!isNew && <Button label="Forgot your password?" variant="quiet" onPress={() => setHasForgotten(true)} />}
+      {hasForgotten && (
+        <EmailSheet
+          title="Get a reset link"
+          initial={credentials.getValues('email')}
+          confirmation="If that address has an account, a link is on its way."
+          send={(body) => api('POST /auth/forgot-password', { body })}
+          onClose={() => setHasForgotten(false)}
+        />
+      )}
     </>
   );
 }

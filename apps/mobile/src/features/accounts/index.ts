@@ -1,2 +1,5 @@
+export { EmailSheet } from './email-sheet';
+export { ProviderDoneScreen, ResetPasswordScreen, VerifyEmailScreen } from './link-screens';
+export { NameStep } from './name-form';
 export { SettingsScreen } from './settings-screen';
 export { SignInScreen } from './sign-in-screen';

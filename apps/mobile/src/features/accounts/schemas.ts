@@ -1,5 +1,6 @@
 import { LIMITS } from '@poker/rules';
 import { object, string } from 'yup';
+import { textWithin } from '../../data';
 
 const email = string()
   .trim()
@@ -10,20 +11,13 @@ const password = string()
   .required('Enter your password.')
   .max(LIMITS.password.max, `Use at most ${LIMITS.password.max} characters.`);
 
-const { min, max } = LIMITS.displayName;
+const newPassword = password.min(LIMITS.password.min, `Use at least ${LIMITS.password.min} characters.`);
 
 export const signInSchema = object({ email, password });
-export const signUpSchema = object({
-  email,
-  password: password.min(LIMITS.password.min, `Use at least ${LIMITS.password.min} characters.`),
-});
-export const nameSchema = object({
-  displayName: string()
-    .trim()
-    .defined()
-    .min(min, `Use at least ${min} characters.`)
-    .max(max, `Use at most ${max} characters.`),
-});
+export const signUpSchema = object({ email, password: newPassword });
+export const emailSchema = object({ email });
+export const newPasswordSchema = object({ current: string().defined(), password: newPassword });
+export const nameSchema = object({ displayName: textWithin(LIMITS.displayName) });
 
 export interface Credentials {
   email: string;

@@ -1,10 +1,11 @@
 import type { TournamentCard } from '@poker/contract';
 import { router } from 'expo-router';
-import { Bell, CalendarDays, Zap } from 'lucide-react-native';
+import { CalendarDays, Zap } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Loaded, useApiQuery, useLiveGroup } from '../../data';
-import { Avatar, Button, EmptyState, IconButton, Screen, Section, Touchable } from '../../ui';
+import { Avatar, Button, EmptyState, Screen, Section, Touchable } from '../../ui';
 import { LiveNow } from '../clock';
+import { InboxButton } from '../notifications';
 import { TournamentRow } from '../tournaments';
 
 const isLive = ({ status }: TournamentCard): boolean => status === 'running' || status === 'paused';
@@ -15,7 +16,7 @@ export function HomeScreen(): ReactNode {
   const clubs = useApiQuery('GET /clubs');
   const actions = (
     <>
-      <IconButton label="Notifications" icon={Bell} onPress={() => router.push('/inbox')} />
+      <InboxButton />
       <Touchable aria-label="Settings" style={{ padding: 4 }} onPress={() => router.push('/settings')}>
         <Avatar name={me.data?.displayName ?? ''} />
       </Touchable>

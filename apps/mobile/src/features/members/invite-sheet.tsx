@@ -1,11 +1,23 @@
-import type { ReactNode } from 'react';
-import { Loaded, linkTo, useApiMutation, useApiQuery } from '../../data';
-import { SharedLink, Sheet } from '../../ui';
+import { type ReactNode, useState } from 'react';
+import { api, Loaded, linkTo, useApiMutation, useApiQuery } from '../../data';
+import { Button, SharedLink, Sheet } from '../../ui';
+import { EmailSheet } from '../accounts';
 
 export function InviteSheet({ clubId, onClose }: { clubId: string; onClose: () => void }): ReactNode {
   const link = useApiQuery('GET /clubs/:clubId/invite-link', { clubId });
   const create = useApiMutation('POST /clubs/:clubId/invite-link');
   const revoke = useApiMutation('DELETE /clubs/:clubId/invite-link');
+  const [isByEmail, setIsByEmail] = useState(false);
+  if (isByEmail) {
+    return (
+      <EmailSheet
+        title="Invite by email"
+        confirmation="Invitation sent."
+        send={(body) => api('POST /clubs/:clubId/invitations', { clubId, body })}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <Sheet title="Invite players" onClose={onClose}>
       <Loaded query={link}>
@@ -19,6 +31,7 @@ export function InviteSheet({ clubId, onClose }: { clubId: string; onClose: () =
           />
         )}
       </Loaded>
+      <Button label="Invite by email" variant="quiet" onPress={() => setIsByEmail(true)} />
     </Sheet>
   );
 }

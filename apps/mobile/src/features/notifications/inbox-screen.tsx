@@ -1,28 +1,64 @@
-import { Bell } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import type { NotificationKind } from '@poker/contract';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Armchair, Bell, CalendarPlus, ListChecks, type LucideIcon, MessageCircle } from 'lucide-react-native';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { Loaded, useApiQuery } from '../../data';
-import { Card, EmptyState, Screen, Text, Touchable } from '../../ui';
-import { openNotification } from './open-notification';
+import { CountedIconButton, EmptyState, formatDayAndTime, List, ListItem, Pill, Screen } from '../../ui';
+import { PermissionPrompt } from './notification-settings';
+import { addressOf, markRead, openNotification } from './open-notification';
+
+const ICONS: Record<NotificationKind, LucideIcon> = {
+  registration: ListChecks,
+  seating: Armchair,
+  chat: MessageCircle,
+  newTournaments: CalendarPlus,
+};
+
+export function InboxButton(): ReactNode {
+  const unread = useApiQuery('GET /me/notifications').data?.items.filter(({ isRead }) => !isRead).length ?? 0;
+  return <CountedIconButton label="Notifications" icon={Bell} unread={unread} onPress={() => router.push('/inbox')} />;
+}
 
 export function InboxScreen(): ReactNode {
+  const { open } = useLocalSearchParams<{ open?: string }>();
+  const inbox = useApiQuery('GET /me/notifications');
+  const wanted = inbox.data?.items.find(({ id }) => String(id) === open);
+
+  // They keep their mark while they are in view, and count as read on leaving.
+  const seenIds = useRef<number[]>([]);
+  useEffect(() => {
+    seenIds.current = (wanted ? [wanted] : (inbox.data?.items ?? []))
+      .filter(({ isRead }) => !isRead)
+      .map(({ id }) => id);
+  }, [wanted, inbox.data]);
+  useEffect(() => () => void (seenIds.current.length > 0 && markRead(seenIds.current)), []);
+
+  if (wanted) return <Redirect href={addressOf(wanted)} />;
   return (
     <Screen title="Notifications">
-      <Loaded query={useApiQuery('GET /me/notifications')}>
+      <PermissionPrompt />
+      <Loaded query={inbox}>
         {({ items }) =>
           items.length === 0 ? (
-            <EmptyState icon={Bell} title="Nothing yet" message="Your seats and waitlist moves will appear here." />
+            <EmptyState
+              icon={Bell}
+              title="Nothing yet"
+              message="Your seats, waitlist moves and chat will appear here."
+            />
           ) : (
-            items.map((item) => (
-              <Touchable key={item.id} role="link" onPress={() => openNotification(item)}>
-                <Card style={{ gap: 4 }}>
-                  <Text variant="strong">{item.title}</Text>
-                  <Text>{item.body}</Text>
-                  <Text variant="caption" tone="muted">
-                    {new Date(item.createdAt).toLocaleString(undefined, { dateStyle: 'medium', timeStyle: 'short' })}
-                  </Text>
-                </Card>
-              </Touchable>
-            ))
+            <List>
+              {items.map((item) => (
+                <ListItem
+                  key={item.id}
+                  role="link"
+                  icon={ICONS[item.kind]}
+                  title={item.body}
+                  detail={`${item.title} · ${formatDayAndTime(item.createdAt)}`}
+                  trailing={item.isRead ? undefined : <Pill tone="accent" label="New" />}
+                  onPress={() => openNotification(item)}
+                />
+              ))}
+            </List>
           )
         }
       </Loaded>

@@ -1,2 +1,3 @@
-export { InboxScreen } from './inbox-screen';
-export { NotificationToasts } from './notification-toasts';
+export { InboxButton, InboxScreen } from './inbox-screen';
+export { NotificationSettings } from './notification-settings';
+export { Notifier } from './notifier';

@@ -6,8 +6,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { queryClient, useDataReady } from '../../data';
 import { keepAppOnDevice } from '../../device/offline-app';
 import { ToastHost, useColors, useFontsReady } from '../../ui';
+import { NameStep } from '../accounts';
 import { useOutboxSending } from '../floor';
-import { NotificationToasts } from '../notifications';
+import { Notifier } from '../notifications';
 import { Guard } from './guard';
 import { OfflineBar } from './offline-bar';
 
@@ -33,7 +34,8 @@ export function RootLayout(): ReactNode {
               screenOptions={{ headerShown: false }}
               screenLayout={({ route, children }) => <Guard routeName={route.name}>{children}</Guard>}
             />
-            <NotificationToasts />
+            <Notifier />
+            <NameStep />
             <OutboxSender />
             <ToastHost />
           </ThemeProvider>

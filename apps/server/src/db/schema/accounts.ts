@@ -1,11 +1,13 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createdAt, instant, primaryId } from '../columns';
 
 export const users = pgTable('users', {
   id: primaryId(),
   /** Lower case. */
   email: text().unique(),
+  isEmailVerified: boolean().notNull().default(false),
   passwordHash: text(),
+  needsName: boolean().notNull().default(false),
   displayName: text().notNull(),
   passCode: text().notNull().unique('users_pass_code_unique'),
   createdAt: createdAt(),
@@ -22,4 +24,20 @@ export const sessions = pgTable(
     expiresAt: instant().notNull(),
   },
   (table) => [index().on(table.userId)],
+);
+
+/** Links that work once. Only a hash of the code is kept. */
+export const oneTimeLinks = pgTable('one_time_links', {
+  codeHash: text().primaryKey(),
+  userId: uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  purpose: text({ enum: ['reset', 'verify'] }).notNull(),
+  expiresAt: instant().notNull(),
+});
+
+export const throttles = pgTable(
+  'throttles',
+  { keyHash: text().primaryKey(), count: integer().notNull(), endsAt: instant().notNull() },
+  (table) => [index().on(table.endsAt)],
 );

@@ -1,5 +1,5 @@
 import { ROLES } from '@poker/rules';
-import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { createdAt, primaryId } from '../columns';
 import { users } from './accounts';
 
@@ -29,4 +29,16 @@ export const players = pgTable(
     since: createdAt(),
   },
   (table) => [uniqueIndex('one_player_per_user_and_club').on(table.userId, table.clubId), index().on(table.clubId)],
+);
+
+/** Waiting for an account with this address, verified. */
+export const emailInvitations = pgTable(
+  'email_invitations',
+  {
+    email: text().notNull(),
+    clubId: uuid()
+      .notNull()
+      .references(() => clubs.id, { onDelete: 'cascade' }),
+  },
+  (table) => [primaryKey({ columns: [table.email, table.clubId] })],
 );

@@ -1,10 +1,14 @@
-import { bigint, index, jsonb, pgTable, uuid } from 'drizzle-orm/pg-core';
-import { createdAt } from '../columns';
-import { users } from './accounts';
+import { sql } from 'drizzle-orm';
+import { bigint, boolean, index, jsonb, pgTable, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { createdAt, instant, primaryId } from '../columns';
+import { sessions, users } from './accounts';
 import { tournaments } from './tournaments';
 
 /** What happened, with no names or text: it is worded when it is read or sent. */
-export type Occasion = { type: 'promoted' } | { type: 'seated'; tableNo: number; seatNo: number };
+export type Occasion =
+  | { type: 'promoted' | 'removed' | 'cancelled' | 'moved' | 'announced' }
+  | { type: 'seated'; tableNo: number; seatNo: number }
+  | { type: 'chat'; messageId: string; count: number };
 
 export const notifications = pgTable(
   'notifications',
@@ -18,6 +22,52 @@ export const notifications = pgTable(
       .references(() => tournaments.id, { onDelete: 'cascade' }),
     occasion: jsonb().$type<Occasion>().notNull(),
     createdAt: createdAt(),
+    isRead: boolean().notNull().default(false),
+    /** Not yet turned into deliveries. */
+    isNew: boolean().notNull().default(true),
   },
-  (table) => [index().on(table.userId, table.id)],
+  (table) => [
+    index().on(table.userId, table.id),
+    index('new_notifications').on(table.id).where(sql`is_new`),
+    uniqueIndex('one_unread_chat')
+      .on(table.userId, table.tournamentId)
+      .where(sql`occasion ->> 'type' = 'chat' and not is_read`),
+  ],
+);
+
+export const notificationPrefs = pgTable('notification_prefs', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  registration: boolean().notNull().default(true),
+  seating: boolean().notNull().default(true),
+  chat: boolean().notNull().default(true),
+  newTournaments: boolean().notNull().default(true),
+});
+
+/** One for each session, so that signing out stops the pushes. */
+export const devices = pgTable('devices', {
+  sessionId: uuid()
+    .primaryKey()
+    .references(() => sessions.id, { onDelete: 'cascade' }),
+  service: text({ enum: ['expo', 'web'] }).notNull(),
+  token: text().notNull().unique(),
+  keys: jsonb().$type<{ p256dh: string; auth: string }>(),
+});
+
+/** Sends still to be made, and Expo receipts still to be read. */
+export const deliveries = pgTable(
+  'deliveries',
+  {
+    id: primaryId(),
+    notificationId: bigint({ mode: 'number' })
+      .notNull()
+      .references(() => notifications.id, { onDelete: 'cascade' }),
+    /** Null for the user's open connections. */
+    deviceId: uuid().references(() => devices.sessionId, { onDelete: 'cascade' }),
+    attempts: smallint().notNull().default(0),
+    receiptId: text(),
+    dueAt: instant().notNull().defaultNow(),
+  },
+  (table) => [index().on(table.dueAt)],
 );

@@ -1,1 +1,2 @@
+export { issueLink, issueResetPath, redeemLink } from './links';
 export { accountsFeature } from './routes';

@@ -1,4 +1,5 @@
 import type { Feature } from '../../feature';
+import { markLobbyRead } from '../notifications';
 import { block, dismissReports, listBlocks, report, setMuted, unblock } from './moderation';
 import { publishMessages } from './publisher';
 import { listMessages, loadLobby, markRead } from './read';
@@ -21,8 +22,10 @@ export const chatFeature: Feature = async (services) => {
       'DELETE /tournaments/:tournamentId/messages/:messageId/report': (call) => dismissReports(db, call),
       'GET /tournaments/:tournamentId/lobby': ({ tournamentId, member, session }) =>
         loadLobby(db, tournamentId, { ...member, userId: session.userId }),
-      'PUT /tournaments/:tournamentId/lobby/read': ({ tournamentId, member, body }) =>
-        markRead(db, tournamentId, member.playerId, body.seq),
+      async 'PUT /tournaments/:tournamentId/lobby/read'({ tournamentId, session, member, body }) {
+        await markRead(db, tournamentId, member.playerId, body.seq);
+        await markLobbyRead(db, session.userId, tournamentId);
+      },
       'PUT /clubs/:clubId/players/:playerId/mute': ({ clubId, playerId }) => setMuted(db, clubId, playerId, true),
       'DELETE /clubs/:clubId/players/:playerId/mute': ({ clubId, playerId }) => setMuted(db, clubId, playerId, false),
       'PUT /clubs/:clubId/players/:playerId/block': ({ session, clubId, playerId }) =>

@@ -6,6 +6,7 @@ import type { Member } from '../../auth/membership';
 import { type Db, notify } from '../../db/database';
 import { messages, mutes, votes } from '../../db/schema/chat';
 import { conflict, forbidden, invalid, Refused } from '../../refused';
+import { notifyLobby } from '../notifications';
 import { loadMessage } from './read';
 
 export const CHAT_CHANNEL = 'chat';
@@ -46,10 +47,12 @@ export function send(
       throw new Refused(429, 'too-fast', 'That is a lot of messages. Wait a minute.');
     if (draft.replyToId) await loadMessage(tx, tournamentId, draft.replyToId);
 
-    await tx
+    const [added] = await tx
       .insert(messages)
       .values({ ...content, id, tournamentId, authorId })
-      .onConflictDoNothing();
+      .onConflictDoNothing()
+      .returning({ id: messages.id });
+    if (added) await notifyLobby(tx, id);
     if ((await loadMessage(tx, tournamentId, id)).authorId !== authorId)
       throw conflict('id-in-use', 'That id is already in use.', 'id');
   });

@@ -1,3 +1,3 @@
 export { createClub } from './clubs';
-export { addGuests } from './players';
+export { addGuests, admit } from './players';
 export { clubsFeature } from './routes';

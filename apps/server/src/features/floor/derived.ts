@@ -4,7 +4,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { entries, tournaments } from '../../db/schema/tournaments';
 import { announceStale } from '../../live/announce';
-import { notifyPlayers } from '../notifications';
+import { notifyEntrants, notifyPlayers } from '../notifications';
 import { settleWaitlist } from '../registration';
 import { replaceResults } from '../results';
 
@@ -58,6 +58,14 @@ export async function saveDerived(
       .where(and(eq(entries.tournamentId, id), isNull(entries.floorState)));
   }
   await settleWaitlist(tx, id);
+  if (hasNewStatus && summary.status === 'cancelled') await notifyEntrants(tx, id, { type: 'cancelled' });
+  else if (
+    summary.status === 'scheduled' &&
+    details?.startsAt &&
+    details.startsAt.getTime() !== tournament.startsAt.getTime()
+  ) {
+    await notifyEntrants(tx, id, { type: 'moved' });
+  }
 
   if (was.status === 'finished' || summary.status === 'finished') {
     await replaceResults(tx, id, summary.status === 'finished' ? resultRows(entriesNow) : []);

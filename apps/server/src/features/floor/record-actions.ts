@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import type { BodyOf, ReplyOf, SentAction } from '@poker/contract';
 import { playersIn } from '@poker/rules';
 import { and, eq, inArray } from 'drizzle-orm';
+import { sha256 } from '../../auth/codes';
 import type { Member } from '../../auth/membership';
 import type { Db } from '../../db/database';
 import { players } from '../../db/schema/clubs';
@@ -43,7 +43,7 @@ async function recordAll(tx: Db, draft: FloorDraft, staff: Member, queue: SentAc
   const strangers = await strangersIn(tx, draft, staff.clubId, queue);
 
   async function judge({ id, at, ...request }: SentAction): Promise<Refused | null> {
-    const hash = createHash('sha256').update(JSON.stringify(request)).digest('base64url');
+    const hash = sha256(JSON.stringify(request));
     if (hashes.has(id))
       return hashes.get(id) === hash ? null : conflict('id-in-use', 'Another action already has that id.');
     if (playersIn(request).some((playerId) => strangers.has(playerId))) return notFound('player in this club');

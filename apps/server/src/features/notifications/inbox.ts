@@ -1,29 +1,51 @@
-import type { Notification } from '@poker/contract';
-import { formatSeat } from '@poker/rules';
-import { and, desc, eq } from 'drizzle-orm';
+import type { Device, NotificationPrefs } from '@poker/contract';
+import { and, eq, inArray, not, or, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { notifications, type Occasion } from '../../db/schema/notifications';
-import { tournaments } from '../../db/schema/tournaments';
+import { devices, notificationPrefs, notifications } from '../../db/schema/notifications';
+import { announceStale } from '../../live/announce';
+import { loadWorded, type Worded } from './wording';
 
 const INBOX_LENGTH = 100;
+const ALL_ON = { registration: true, seating: true, chat: true, newTournaments: true };
 
-export async function listNotifications(db: Db, userId: string, onlyId?: number): Promise<Notification[]> {
-  const { id, tournamentId, occasion, createdAt } = notifications;
-  const rows = await db
-    .select({ id, tournamentId, occasion, createdAt, title: tournaments.name })
-    .from(notifications)
-    .innerJoin(tournaments, eq(tournaments.id, tournamentId))
-    .where(and(eq(notifications.userId, userId), onlyId === undefined ? undefined : eq(id, onlyId)))
-    .orderBy(desc(id))
-    .limit(INBOX_LENGTH);
-  return rows.map(({ occasion, ...row }) => ({ ...row, ...word(occasion), createdAt: row.createdAt.toISOString() }));
+export const listNotifications = (db: Db, userId: string): Promise<Worded[]> =>
+  loadWorded(db, eq(notifications.userId, userId), INBOX_LENGTH);
+
+async function markReadWhere(db: Db, userId: string, which: SQL | undefined): Promise<void> {
+  const marked = await db
+    .update(notifications)
+    .set({ isRead: true })
+    .where(and(eq(notifications.userId, userId), not(notifications.isRead), which))
+    .returning({ id: notifications.id });
+  if (marked.length > 0) await announceStale(db, `user:${userId}`, 'GET /me/notifications');
 }
 
-function word(occasion: Occasion): Pick<Notification, 'kind' | 'body'> {
-  switch (occasion.type) {
-    case 'promoted':
-      return { kind: 'registration', body: 'A seat opened up. You’re now registered.' };
-    case 'seated':
-      return { kind: 'seating', body: `Your seat: ${formatSeat(occasion)}` };
-  }
+export const markRead = (db: Db, userId: string, ids: number[]): Promise<void> =>
+  markReadWhere(db, userId, inArray(notifications.id, ids));
+
+export const markLobbyRead = (db: Db, userId: string, tournamentId: string): Promise<void> =>
+  markReadWhere(db, userId, and(eq(notifications.tournamentId, tournamentId), sql`occasion ->> 'type' = 'chat'`));
+
+export async function loadPrefs(db: Db, userId: string): Promise<NotificationPrefs> {
+  const [prefs = ALL_ON] = await db.select().from(notificationPrefs).where(eq(notificationPrefs.userId, userId));
+  return prefs;
+}
+
+export async function savePrefs(db: Db, userId: string, changes: Partial<NotificationPrefs>): Promise<void> {
+  await db
+    .insert(notificationPrefs)
+    .values({ ...changes, userId })
+    .onConflictDoUpdate({ target: notificationPrefs.userId, set: { ...changes, userId } });
+}
+
+/** A token belongs to whoever signed in on that device last. */
+export function saveDevice(db: Db, sessionId: string, device: Device): Promise<void> {
+  const [isSession, isToken] = [eq(devices.sessionId, sessionId), eq(devices.token, device.token)];
+  return db.transaction(async (tx) => {
+    await tx.delete(devices).where(or(and(isSession, not(isToken)), and(isToken, not(isSession))));
+    await tx
+      .insert(devices)
+      .values({ ...device, sessionId })
+      .onConflictDoNothing();
+  });
 }

@@ -1,2 +1,3 @@
+export { markLobbyRead } from './inbox';
 export { notificationsFeature } from './routes';
-export { notifyPlayers } from './store';
+export { notifyClub, notifyEntrants, notifyLobby, notifyPlayers } from './store';

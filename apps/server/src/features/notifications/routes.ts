@@ -1,22 +1,34 @@
 import type { Feature } from '../../feature';
-import { listNotifications } from './inbox';
+import { invalid } from '../../refused';
+import { listNotifications, loadPrefs, markRead, saveDevice, savePrefs } from './inbox';
+import { connectionSender } from './push/connection';
+import { Dispatcher } from './push/dispatcher';
+import { expoSender } from './push/expo';
+import { webSender } from './push/web';
 
-export const notificationsFeature: Feature = async ({ db, database, groups, log }) => {
-  async function deliver({ id, userId }: { id: number; userId: string }): Promise<void> {
-    if (!groups.isWatched(`user:${userId}`)) return;
-    const [notification] = await listNotifications(db, userId, id);
-    if (notification) groups.publish(`user:${userId}`, { type: 'notification', notification });
-  }
-
-  await database.listen('notifications', (payload) => {
-    deliver(JSON.parse(payload)).catch((error: unknown) =>
-      log.error({ err: error }, 'Could not deliver a notification'),
-    );
-  });
+export const notificationsFeature: Feature = async (services) => {
+  const { db, database } = services;
+  const web = await webSender(services);
+  const dispatcher = new Dispatcher(services, { connection: connectionSender(db), expo: expoSender(services), web });
+  await database.listen('notifications', () => dispatcher.wake());
+  database.onListeningResumed(() => dispatcher.wake());
+  dispatcher.wake();
 
   return {
+    stop: () => dispatcher.stop(),
     handlers: {
       'GET /me/notifications': async ({ session }) => ({ items: await listNotifications(db, session.userId) }),
+      'PUT /me/notifications/read': ({ session, body }) => markRead(db, session.userId, body.ids),
+      'GET /me/notification-prefs': async ({ session }) => ({
+        ...(await loadPrefs(db, session.userId)),
+        webPushKey: web.publicKey,
+      }),
+      'PATCH /me/notification-prefs': ({ session, body }) => savePrefs(db, session.userId, body),
+      async 'PUT /me/device'({ session, body }) {
+        if (body.service === 'web' && !web.mayCall(body.token))
+          throw invalid('This browser’s push service is not one we know.', 'token');
+        await saveDevice(db, session.id, body);
+      },
     },
   };
 };

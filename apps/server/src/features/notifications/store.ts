@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import type { Member } from '../../auth/membership';
 import type { Db } from '../../db/database';
 import { players } from '../../db/schema/clubs';
 import { notifications, type Occasion } from '../../db/schema/notifications';
@@ -16,4 +17,42 @@ export async function notifyPlayers(
     from jsonb_to_recordset(${JSON.stringify(notices)}::text::jsonb) as notice ("playerId" uuid, occasion jsonb)
     join ${players} on ${players.id} = notice."playerId"
     where ${players.userId} is not null and ${players.status} = 'active'`);
+}
+
+export async function notifyEntrants(tx: Db, tournamentId: string, occasion: Occasion): Promise<void> {
+  await tx.execute(sql`
+    insert into ${notifications} (user_id, tournament_id, occasion)
+    select p.user_id, e.tournament_id, ${JSON.stringify(occasion)}::text::jsonb
+    from entries e join players p on p.id = e.player_id
+    where e.tournament_id = ${tournamentId} and (e.registration <> 'unregistered' or e.floor_state is not null)
+      and p.user_id is not null and p.status = 'active'`);
+}
+
+export async function notifyClub(tx: Db, { clubId, playerId: creatorId }: Member, tournamentId: string): Promise<void> {
+  await tx.execute(sql`
+    insert into ${notifications} (user_id, tournament_id, occasion)
+    select user_id, ${tournamentId}, '{"type": "announced"}' from players
+    where club_id = ${clubId} and id <> ${creatorId} and user_id is not null and status = 'active'`);
+}
+
+/**
+ * Tells the tournament's players, and whoever was replied to. While someone has an unread notice of
+ * this lobby, later messages update it and nothing more is sent.
+ */
+export async function notifyLobby(tx: Db, messageId: string): Promise<void> {
+  await tx.execute(sql`
+    insert into ${notifications} (user_id, tournament_id, occasion)
+    select p.user_id, m.tournament_id, jsonb_build_object('type', 'chat', 'messageId', m.id, 'count', 1)
+    from messages m
+    join players author on author.id = m.author_id
+    join players p on p.id in (
+      select player_id from entries
+      where tournament_id = m.tournament_id and (registration <> 'unregistered' or floor_state is not null)
+      union select author_id from messages where id = m.reply_to_id)
+    where m.id = ${messageId} and p.id <> author.id and p.user_id is not null and p.status = 'active'
+      and not exists (select from blocks where user_id = p.user_id and blocked_id = author.user_id)
+    order by p.user_id
+    on conflict (user_id, tournament_id) where occasion ->> 'type' = 'chat' and not is_read do update
+    set created_at = now(),
+      occasion = excluded.occasion || jsonb_build_object('count', (notifications.occasion ->> 'count')::int + 1)`);
 }

@@ -1,2 +1,3 @@
+export { listResults } from './my-results';
 export { resultsFeature } from './routes';
 export { replaceResults } from './store';

@@ -12,6 +12,9 @@ import { tournaments } from '../../db/schema/tournaments';
 import { announceStale } from '../../live/announce';
 import { conflict, invalid } from '../../refused';
 import { changeFloor, openFloor, refusedByRules } from '../floor';
+import { notifyClub, notifyPlayers } from '../notifications';
+import { unregister } from '../registration';
+import { loadEntry } from './view';
 
 /** Returns the id of the first, when it repeats. */
 export function createTournament(db: Db, staff: Member, fields: NewTournament): Promise<{ id: string }> {
@@ -30,6 +33,7 @@ export function createTournament(db: Db, staff: Member, fields: NewTournament): 
       const night = { id: week === 0 ? id : randomUUID(), startsAt: weeksLater(startsAt, week, timeZone) };
       await openFloor(tx, { ...night, clubId, name, capacity, leagueId }, settings, playerId);
     }
+    if (Date.parse(startsAt) > Date.now()) await notifyClub(tx, staff, id);
     await announceStale(
       tx,
       `club:${clubId}`,
@@ -73,4 +77,12 @@ async function requireOwnLeague(tx: Db, clubId: string, leagueId: string | null 
   if (leagueId && !(await tx.$count(leagues, and(eq(leagues.id, leagueId), eq(leagues.clubId, clubId))))) {
     throw invalid('That league is not one of this club’s.', 'leagueId');
   }
+}
+
+export function takeOffList(db: Db, tournamentId: string, playerId: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    const { state } = await loadEntry(tx, tournamentId, playerId);
+    await unregister(tx, tournamentId, playerId);
+    if (state !== 'unregistered') await notifyPlayers(tx, tournamentId, [{ playerId, occasion: { type: 'removed' } }]);
+  });
 }

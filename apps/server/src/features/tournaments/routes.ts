@@ -2,7 +2,7 @@ import type { Feature } from '../../feature';
 import { guardByRole } from '../../live/access';
 import { register, unregister } from '../registration';
 import { listMyTournaments, listPastTournaments, listSchedule } from './cards';
-import { createTournament, editTournament } from './editing';
+import { createTournament, editTournament, takeOffList } from './editing';
 import { publishUpdates } from './publisher';
 import { loadEntry, loadTournament } from './view';
 
@@ -29,7 +29,7 @@ export const tournamentsFeature: Feature = async (services) => {
         return loadEntry(db, tournamentId, member.playerId);
       },
       async 'DELETE /tournaments/:tournamentId/entries/:playerId'({ tournamentId, playerId }) {
-        await unregister(db, tournamentId, playerId);
+        await takeOffList(db, tournamentId, playerId);
         return loadEntry(db, tournamentId, playerId);
       },
     },

@@ -1,0 +1,1 @@
+export { ProviderDoneScreen as default } from '../../features/accounts';

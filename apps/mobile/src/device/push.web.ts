@@ -1,0 +1,34 @@
+import type { Device, Notification as Notice } from '@poker/contract';
+import type { PushPermission } from './push';
+
+const isSupported = isSecureContext && 'Notification' in window && 'serviceWorker' in navigator;
+
+export async function readPushPermission(): Promise<PushPermission> {
+  if (!isSupported) return 'unsupported';
+  return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
+}
+
+export const askPushPermission = async (): Promise<void> => void (await Notification.requestPermission());
+
+/** A page cannot open the browser's settings. */
+export const openPushSettings = null;
+
+export async function pushAddress(applicationServerKey: string): Promise<Device | null> {
+  const { pushManager } = await navigator.serviceWorker.ready;
+  const { endpoint, keys: { p256dh, auth } = {} } = (
+    await pushManager.subscribe({ userVisibleOnly: true, applicationServerKey })
+  ).toJSON();
+  return endpoint && p256dh && auth ? { service: 'web', token: endpoint, keys: { p256dh, auth } } : null;
+}
+
+export async function showLocally({ title, body, ...data }: Notice): Promise<void> {
+  await (await navigator.serviceWorker.ready).showNotification(title, { body, data, tag: String(data.id) });
+}
+
+export async function clearShown(): Promise<void> {
+  const worker = await navigator.serviceWorker?.getRegistration();
+  for (const shown of (await worker?.getNotifications()) ?? []) shown.close();
+}
+
+/** The service worker opens `/inbox?open=` instead. */
+export const onNotificationTap = (): (() => void) => () => undefined;

@@ -1,0 +1,40 @@
+import { MailCheck } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { showOnForm, useTypedForm } from '../../data';
+import { Button, FormField, Notice, Sheet } from '../../ui';
+import { emailSchema } from './schemas';
+
+interface Props {
+  title: string;
+  initial?: string;
+  confirmation: string;
+  send: (body: { email: string }) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** Asks for an address and has the server write to it. */
+export function EmailSheet({ title, initial = '', confirmation, send, onClose }: Props): ReactNode {
+  const form = useTypedForm(emailSchema, { email: initial });
+  const { errors, isSubmitting, isSubmitSuccessful } = form.formState;
+  const submit = form.handleSubmit((body) => send(body).catch((error: Error) => showOnForm(form, error)));
+  return (
+    <Sheet title={title} error={errors.root?.message} onClose={onClose}>
+      <FormField
+        control={form.control}
+        name="email"
+        label="Email address"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        onSubmitEditing={() => submit()}
+      />
+      {isSubmitSuccessful && !isSubmitting && !errors.root && (
+        <Notice icon={MailCheck} tone="good">
+          {confirmation}
+        </Notice>
+      )}
+      <Button label="Send email" variant="primary" isBusy={isSubmitting} onPress={submit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,52 @@
+import { useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { MailCheck } from 'lucide-react-native';
+import { type ReactNode, useEffect } from 'react';
+import { api, beginSession, Loaded } from '../../data';
+import { Button, EmptyState, goBack, Screen } from '../../ui';
+import { PasswordForm } from './password-form';
+
+export function ResetPasswordScreen(): ReactNode {
+  const { code = '' } = useLocalSearchParams<{ code?: string }>();
+
+  async function reset({ password }: { password: string }): Promise<void> {
+    await beginSession((await api('POST /auth/reset-password', { body: { code, password } })).token);
+    router.replace('/');
+  }
+
+  return (
+    <Screen title="Choose a new password">
+      <PasswordForm save={reset} />
+    </Screen>
+  );
+}
+
+export function VerifyEmailScreen(): ReactNode {
+  const { code = '' } = useLocalSearchParams<{ code?: string }>();
+  const verified = useQuery({
+    queryKey: ['verification', code],
+    queryFn: () => api('POST /me/verified-email', { body: { code } }).then(() => true),
+    staleTime: 'static',
+    meta: { persist: false },
+  });
+  return (
+    <Screen title="Your email address">
+      <Loaded query={verified}>
+        {() => (
+          <EmptyState icon={MailCheck} title="Verified" message="Clubs can now invite you by email.">
+            <Button label="See your clubs" variant="primary" onPress={() => router.replace('/clubs')} />
+          </EmptyState>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+/** Where a provider's flow ends. In a browser it is a pop-up that reports to its opener; on a phone it steps aside. */
+export function ProviderDoneScreen(): null {
+  useEffect(() => {
+    if (maybeCompleteAuthSession().type !== 'success') goBack();
+  }, []);
+  return null;
+}

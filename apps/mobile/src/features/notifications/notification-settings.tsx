@@ -1,0 +1,72 @@
+import type { NotificationKind } from '@poker/contract';
+import { Bell, BellOff } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native';
+import { Loaded, refresh, useApiMutation, useApiQuery } from '../../data';
+import { askPushPermission, openPushSettings } from '../../device/push';
+import { Button, List, ListItem, Notice, useColors } from '../../ui';
+import { syncPush, usePush } from './push-state';
+
+const KINDS: Record<NotificationKind, string> = {
+  registration: 'Registration updates',
+  seating: 'Seat assignments',
+  chat: 'Chat messages',
+  newTournaments: 'New tournaments',
+};
+
+export function PermissionPrompt(): ReactNode {
+  if (usePush((push) => push.permission) !== 'undetermined') return null;
+  return (
+    <Button
+      label="Notify me on this device"
+      icon={Bell}
+      variant="primary"
+      onPress={() => askPushPermission().then(syncPush)}
+    />
+  );
+}
+
+export function NotificationSettings(): ReactNode {
+  const permission = usePush((push) => push.permission);
+  const { good, muted } = useColors();
+  const save = useApiMutation('PATCH /me/notification-prefs', {
+    onSuccess: () => refresh('GET /me/notification-prefs'),
+  });
+  const saving = save.isPending ? save.variables.body : {};
+  return (
+    <>
+      <PermissionPrompt />
+      {permission === 'denied' && (
+        <Notice icon={BellOff}>
+          Notifications are blocked on this device. Your choices are still saved, and apply inside the app.
+        </Notice>
+      )}
+      {permission === 'denied' && openPushSettings && <Button label="Open settings" onPress={openPushSettings} />}
+      {permission === 'unsupported' && (
+        <Notice icon={BellOff}>
+          Here you are notified only while the app is open. On an iPhone, add it to your Home Screen for more.
+        </Notice>
+      )}
+      <Loaded query={useApiQuery('GET /me/notification-prefs')}>
+        {(prefs) => (
+          <List>
+            {(Object.keys(KINDS) as NotificationKind[]).map((kind) => (
+              <ListItem
+                key={kind}
+                title={KINDS[kind]}
+                trailing={
+                  <Switch
+                    aria-label={KINDS[kind]}
+                    trackColor={{ true: good, false: muted }}
+                    value={saving[kind] ?? prefs[kind]}
+                    onValueChange={(isOn) => save.mutate({ body: { [kind]: isOn } })}
+                  />
+                }
+              />
+            ))}
+          </List>
+        )}
+      </Loaded>
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import * as Notifications from 'expo-notifications';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { Text } from 'react-native';
+import { renderApp } from '../../testing/render-app';
+import { NotificationSettings } from '.';
+
+const PREFS = { registration: true, seating: true, chat: true, newTournaments: true, webPushKey: '' };
+
+test('a tap that launched the app opens its lobby', async () => {
+  const data = { id: 7, kind: 'chat', tournamentId: 'friday' };
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification: { request: { content: { data } } } });
+  await renderApp({ index: () => null, 'tournaments/[tournamentId]/chat': () => <Text>The lobby</Text> });
+  await screen.findByText('The lobby');
+  expect(screen).toHavePathname('/tournaments/friday/chat');
+});
+
+test('with permission denied there is a notice, and the switches still save', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied' });
+  const save = jest.fn(() => ({}));
+  await renderApp(
+    { index: NotificationSettings },
+    { replies: { 'GET /me/notification-prefs': PREFS, 'PATCH /me/notification-prefs': save } },
+  );
+  await screen.findByText(/blocked on this device/);
+  fireEvent(await screen.findByLabelText('Chat messages'), 'valueChange', false);
+  await waitFor(() => expect(save).toHaveBeenCalledWith({ chat: false }));
+});

@@ -1,0 +1,41 @@
+import { usePathname } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { AppState } from 'react-native';
+import { onSignOut, refresh, useLiveEvents, useSession } from '../../data';
+import { clearShown, onNotificationTap, showLocally } from '../../device/push';
+import { showToast } from '../../ui';
+import { addressOf, openNotification } from './open-notification';
+import { syncPush, usePush } from './push-state';
+
+/** Shows notifications as they arrive, and follows taps on them, for whoever is signed in. */
+export function Notifier(): ReactNode {
+  const token = useSession((session) => session.token);
+  return token ? <SessionNotifier key={token} /> : null;
+}
+
+function SessionNotifier(): null {
+  const path = usePathname();
+  useEffect(() => onNotificationTap(openNotification), []);
+  useEffect(() => onSignOut({ cleanUp: clearShown }), []);
+  useEffect(() => {
+    void syncPush();
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && void syncPush());
+    return () => subscription.remove();
+  }, []);
+
+  useLiveEvents((event) => {
+    if (event.type !== 'notification') return;
+    const { notification } = event;
+    const { permission, isRegistered } = usePush.getState();
+    void refresh('GET /me/notifications', 'GET /me/tournaments');
+    if (AppState.currentState === 'background') {
+      if (permission === 'granted' && !isRegistered) void showLocally(notification);
+    } else if (notification.kind !== 'chat' || path !== addressOf(notification)) {
+      showToast(`${notification.title}\n${notification.body}`, {
+        label: 'Open',
+        onPress: () => openNotification(notification),
+      });
+    }
+  });
+  return null;
+}

@@ -1,0 +1,1 @@
+export { identitiesFeature } from './routes';

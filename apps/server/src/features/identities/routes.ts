@@ -1,0 +1,40 @@
+import type { IdentityProof, Provider } from '@poker/contract';
+import type { Feature } from '../../feature';
+import { notFound } from '../../refused';
+import { appleVerifier } from './apple';
+import { Broker } from './broker';
+import { type Identity, link, listLinked, unlink, userFor } from './identity';
+
+export const identitiesFeature: Feature = (services) => {
+  const { db, sessions } = services;
+  const broker = new Broker(services);
+  const verifyApple = appleVerifier(services);
+  const available = [...broker.providers.keys(), ...(verifyApple ? ['apple'] : [])] as Provider[];
+
+  function identityOf(proof: IdentityProof): Promise<Identity> {
+    if ('code' in proof) return broker.redeem(proof.code, proof.verifier);
+    if (!verifyApple) throw notFound('sign-in provider');
+    return verifyApple(proof);
+  }
+
+  return {
+    extend(app) {
+      if (broker.providers.size === 0) return;
+      type Request = { Params: { provider: string } };
+      const hidden = { schema: { hide: true } };
+      app.get<Request>('/oauth/:provider/start', hidden, async ({ params, query }, reply) =>
+        reply.redirect(await broker.start(params.provider, query)),
+      );
+      app.get<Request>('/oauth/:provider/callback', hidden, async ({ params, url }, reply) =>
+        reply.redirect(await broker.finish(params.provider, url)),
+      );
+    },
+    handlers: {
+      'GET /auth/providers': async () => ({ available }),
+      'POST /auth/identity': async ({ body }) => sessions.begin(db, await userFor(db, await identityOf(body))),
+      'GET /me/identities': async ({ session }) => ({ linked: await listLinked(db, session.userId) }),
+      'POST /me/identities': async ({ session, body }) => link(db, session.userId, await identityOf(body)),
+      'DELETE /me/identities/:provider': ({ session, provider }) => unlink(db, session.userId, provider),
+    },
+  };
+};

@@ -1,0 +1,41 @@
+import nodemailer from 'nodemailer';
+import { throttle } from '../../auth/throttle';
+import { StartupError } from '../../config';
+import { conflict, Refused } from '../../refused';
+import type { Services } from '../../services';
+
+const PER_ADDRESS = { most: 5, minutes: 60, message: 'That address has had several emails. Try again in an hour.' };
+
+export interface Letter {
+  subject: string;
+  text: string;
+  /** An address in the app, which ends the letter. */
+  path: string;
+}
+
+export interface Mailer {
+  /** Throws unless this address may be written to now. */
+  allow(to: string): Promise<void>;
+  send(to: string, letter: Letter): Promise<void>;
+}
+
+export function createMailer({ config: { env, publicUrl }, db, log }: Services): Mailer {
+  // A link is never built from a request's Host header, which its sender chooses.
+  if (env.SMTP_URL && !publicUrl) throw new StartupError('SMTP_URL needs PUBLIC_URL, for the links in email.');
+  const transport = env.SMTP_URL ? nodemailer.createTransport(env.SMTP_URL) : null;
+  return {
+    async allow(to) {
+      if (!transport) throw conflict('no-mail', 'This server sends no email. Ask whoever runs it for a link.');
+      await throttle(db, `mail ${to}`, PER_ADDRESS);
+    },
+    async send(to, { subject, text, path }) {
+      const from = env.MAIL_FROM ?? `Poker Companion <no-reply@${new URL(publicUrl ?? '').hostname}>`;
+      await transport
+        ?.sendMail({ from, to, subject, text: `${text}\n\n${publicUrl}${path}\n` })
+        .catch((error: unknown) => {
+          log.error({ err: error }, 'Could not send an email');
+          throw new Refused(503, 'mail-failed', 'The email could not be sent. Try again.');
+        });
+    },
+  };
+}
