@@ -56,7 +56,9 @@ for (const [provider, other] of [
     await field(step, 'Display name').fill('Maya R.');
     await button(step, 'Save name').click();
     await button(page, `Link ${other}`).click();
+    await expect(button(page, `Unlink ${other}`)).toBeVisible();
     await button(page, `Unlink ${provider}`).click();
+    await expect(button(page, `Link ${provider}`)).toBeVisible();
     await button(page, 'Sign out').click();
     await button(page, `Continue with ${other}`).click();
     await button(page, 'Settings').click();

@@ -69,3 +69,14 @@ test('the operator prints a reset link whether or not the server is running', as
   await server.stop();
   expect(await codeFrom()).not.toBe(body.code);
 });
+
+test('a first start that was cut short is begun again', async () => {
+  const { dataDir } = await newStorage();
+  fs.mkdirSync(`${dataDir}/database`);
+  fs.writeFileSync(`${dataDir}/database/PG_VERSION`, '');
+  fs.writeFileSync(`${dataDir}/first-start-unfinished`, '');
+  const database = await openEmbedded(dataDir, console);
+  expect(await database.db.$count(sql`users`)).toBe(0);
+  await database.close();
+  expect(fs.readdirSync(dataDir).sort()).toEqual(['database', 'lock']);
+});

@@ -33,7 +33,7 @@ export const DURABLE_START_PARAMS = [
   ...['-c', 'fsync=on', '-c', 'wal_sync_method=fsync'],
 ];
 
-function syncDirectory(path: string): void {
+export function syncDirectory(path: string): void {
   // Windows cannot open a directory, and journals its entries without being asked.
   if (process.platform === 'win32') return;
   const directory = fs.openSync(path, 'r');

@@ -1,9 +1,10 @@
 import type { Me } from '@poker/contract';
-import { and, desc, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, like, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { users } from '../../db/schema/accounts';
 import { messages } from '../../db/schema/chat';
 import { clubs, emailInvitations, players } from '../../db/schema/clubs';
+import { homeClubs } from '../../db/schema/quick-game';
 import { announceStale, recheckAccess } from '../../live/announce';
 import { withdrawFromAll } from '../registration';
 import { loadMe } from './profile';
@@ -33,11 +34,12 @@ export function deleteAccount(db: Db, userId: string): Promise<Me> {
       .update(players)
       .set({ userId: null, name: 'Deleted player', role: 'player', status: 'left' })
       .where(inArray(players.id, playerIds));
+    const homeClub = tx.select({ id: homeClubs.clubId }).from(homeClubs).where(eq(homeClubs.userId, userId));
     // The club made for their quick games carries their name.
     await tx
       .update(clubs)
       .set({ name: 'Home game' })
-      .where(and(inArray(clubs.id, clubIds), eq(clubs.name, `${me.displayName}’s home game`)));
+      .where(and(inArray(clubs.id, homeClub), like(clubs.name, '%’s home game')));
     for (const clubId of clubIds) await handOver(tx, clubId);
 
     if (me.email) await tx.delete(emailInvitations).where(eq(emailInvitations.email, me.email));

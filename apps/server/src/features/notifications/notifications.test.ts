@@ -19,7 +19,8 @@ beforeAll(async () => {
   standIn = await startStandIn(({ pathname }, body, { headers }) => {
     if (pathname.startsWith('/web/')) {
       web.calls.push({ pathname, headers, atMs: Date.now() });
-      return { status: web.statuses.get(pathname) ?? 201 };
+      const status = web.statuses.get(pathname);
+      return { status, headers: status === 429 ? { 'retry-after': '600' } : {} };
     }
     const sent = JSON.parse(headers['content-encoding'] === 'gzip' ? gunzipSync(body) : body);
     const outcome = (error, id) =>
@@ -161,10 +162,12 @@ test('a failing send is retried three times, waiting longer each time', async ()
 });
 
 test('a pending send survives a restart, and a subscription that is gone is forgotten', async () => {
-  const { club, path, calls } = await clubWithBrowser(503);
+  const { club, path } = await clubWithBrowser(429);
   await testing.createTournament(club);
-  await eventually(() => calls().length).toBeGreaterThan(0);
-  await server.restart(() => web.statuses.set(path, 410));
+  await eventually(() => count(deliveries, sql`attempts = 1 and due_at > now() + interval '5 minutes'`)).toBe(1);
+  web.statuses.set(path, 410);
+  await server.services.db.update(deliveries).set({ dueAt: new Date(0) });
+  await server.restart();
   await eventually(() => count(devices, sql`token = ${standIn.url + path}`)).toBe(0);
 });
 

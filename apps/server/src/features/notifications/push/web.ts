@@ -1,4 +1,4 @@
-import webPush from 'web-push';
+import * as webPush from 'web-push';
 import { sharedSecret } from '../../../db/secrets';
 import type { Services } from '../../../services';
 import { type Outcome, type Push, type PushSender, timeToLiveSec } from './sender';
