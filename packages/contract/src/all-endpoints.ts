@@ -5,6 +5,7 @@ import { clubEndpoints } from './clubs';
 import { displayEndpoints } from './display';
 import { fileEndpoints } from './files';
 import { floorEndpoints } from './floor';
+import { historyEndpoints } from './history';
 import { identityEndpoints } from './identities';
 import { leagueEndpoints } from './leagues';
 import { mailEndpoints } from './mail';
@@ -25,6 +26,7 @@ export const endpoints = {
   ...displayEndpoints,
   ...fileEndpoints,
   ...floorEndpoints,
+  ...historyEndpoints,
   ...identityEndpoints,
   ...leagueEndpoints,
   ...mailEndpoints,

@@ -12,6 +12,8 @@ export interface Endpoint {
   access: Access;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** In bytes, where more than a megabyte is needed. */
+  bodyLimit?: number;
   /** Without one, the reply is an empty 204. */
   reply?: z.ZodType;
 }

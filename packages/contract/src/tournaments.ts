@@ -71,7 +71,13 @@ const headcount = z.object({
 });
 
 /** What changes only when staff edit the tournament. */
-const details = tournamentFields.extend({ id, clubId: id, clubName: z.string(), timeZone: z.string() });
+const details = tournamentFields.extend({
+  id,
+  clubId: id,
+  clubName: z.string(),
+  timeZone: z.string(),
+  isPastResult: z.boolean().describe('Imported or entered by hand, so it has no floor log'),
+});
 export type TournamentDetails = z.infer<typeof details>;
 
 /** What changes as the night goes on. */

@@ -30,3 +30,34 @@ export type ResultColumn = (typeof RESULT_COLUMNS)[number];
 
 export const STRUCTURE_COLUMNS = ['level', 'minutes', 'smallBlind', 'bigBlind', 'blinds', 'ante', 'isBreak'] as const;
 export type StructureColumn = (typeof STRUCTURE_COLUMNS)[number];
+
+export const IMPORT_LIMITS = {
+  nights: { min: 0, max: 2_000 },
+  totals: { min: 0, max: 5_000 },
+  bytes: 8 * 1024 * 1024,
+} as const;
+
+/** Compares names as people do, without case, accents or stray spaces. */
+export const plainName = (name: string): string =>
+  name
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** The one player with this name, if there is just one. */
+export function playerNamed<Player extends { name: string }>(
+  name: string,
+  byName: ReadonlyMap<string, Player[]>,
+): Player | undefined {
+  const [match, another] = byName.get(plainName(name)) ?? [];
+  return another ? undefined : match;
+}
+
+export function indexByName<Player extends { name: string }>(players: readonly Player[]): Map<string, Player[]> {
+  const byName = new Map<string, Player[]>();
+  for (const player of players)
+    byName.set(plainName(player.name), [...(byName.get(plainName(player.name)) ?? []), player]);
+  return byName;
+}

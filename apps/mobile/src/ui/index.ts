@@ -13,7 +13,7 @@ export { Felt } from './felt';
 export { useInputStyle } from './field-frame';
 export { Pill, ProgressBar, StatTiles, Tile } from './figures';
 export { FONT, useFontsReady } from './fonts';
-export { ChoiceField, FieldRow, FormError, FormField } from './form-field';
+export { ChoiceField, type FieldProps, FieldRow, FormError, FormField } from './form-field';
 export { LeaveGuard } from './leave-guard';
 export { List, ListItem, ListSlice, Notice } from './list';
 export { LongList } from './long-list';

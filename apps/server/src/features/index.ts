@@ -6,6 +6,7 @@ import { clubsFeature } from './clubs';
 import { displayFeature } from './display';
 import { filesFeature } from './files';
 import { floorFeature } from './floor';
+import { historyFeature } from './history';
 import { identitiesFeature } from './identities';
 import { leaguesFeature } from './leagues';
 import { mailFeature } from './mail';
@@ -26,6 +27,7 @@ export const FEATURES: Feature[] = [
   displayFeature,
   filesFeature,
   floorFeature,
+  historyFeature,
   identitiesFeature,
   leaguesFeature,
   mailFeature,

@@ -27,6 +27,7 @@ export function addRoutes(app: FastifyInstance, services: Services, handlers: Ha
     app.route<{ Params: Params }>({
       method,
       url: `/api${path}`,
+      bodyLimit: endpoint.bodyLimit,
       schema: schemaOf(path, endpoint),
       // Before the body is read, so that outsiders learn nothing from validation and cost little.
       onRequest: async (request) => void callers.set(request, await identify(request)),

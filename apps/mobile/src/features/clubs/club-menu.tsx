@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useApiMutation } from '../../data';
 import { ConfirmDialog, IconButton, ListItem, Sheet } from '../../ui';
+import { HistoryLinks } from '../history';
 import { ClubForm } from './club-form';
 
 export function ClubMenu({ club }: { club: Club }): ReactNode {
@@ -26,6 +27,7 @@ export function ClubMenu({ club }: { club: Club }): ReactNode {
             {hasRole(club.role, 'staff') && (
               <ListItem icon={Pencil} title="Edit club" onPress={() => setOpen('edit')} />
             )}
+            {hasRole(club.role, 'staff') && <HistoryLinks clubId={clubId} onChosen={close} />}
             <ListItem icon={LogOut} tone="bad" title="Leave club" onPress={() => setOpen('leave')} />
           </View>
         </Sheet>

@@ -1,11 +1,6 @@
-/** So that “jose” finds José. */
-export const plainName = (name: string): string =>
-  name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/\s+/g, ' ')
-    .trim();
+import { plainName } from '@poker/rules';
+
+export { plainName };
 
 export const matches = (name: string, search: string): boolean =>
   !search || plainName(name).includes(plainName(search));

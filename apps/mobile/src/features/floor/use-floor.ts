@@ -34,7 +34,7 @@ export function useFloor(tournamentId: string): Loading<Desk> {
 function useDeskOf(tournamentId: string, served: Tournament | undefined): Omit<Loading<Desk>, 'refetch'> {
   useOutboxSending();
   const outbox = useOutbox();
-  const isStaff = served !== undefined && hasRole(served.me.role, 'staff');
+  const isStaff = served !== undefined && !served.isPastResult && hasRole(served.me.role, 'staff');
   const clubId = served?.clubId ?? '';
   const roster = useApiQuery('GET /clubs/:clubId/players', { clubId }, { enabled: isStaff }).data?.items;
   // The outbox holds the log. This query gets it fetched again whenever the app's other data is.

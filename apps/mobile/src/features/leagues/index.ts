@@ -1,3 +1,4 @@
 export { EditLeagueScreen, NewLeagueScreen } from './editing';
+export { LeagueField } from './league-field';
 export { LeagueScreen } from './league-screen';
 export { LeaguesTab } from './leagues-tab';

@@ -4,8 +4,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { Pencil, Trophy } from 'lucide-react-native';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { LoadedScreen, useApiMutation, useApiQuery, useIsOnline, useLiveGroup } from '../../data';
+import { api, LoadedScreen, useApiMutation, useApiQuery, useIsOnline, useLiveGroup } from '../../data';
 import { Button, Card, EmptyState, IconButton, LongList, Pill, PlaceChart, Row, Screen, Text } from '../../ui';
+import { saveCsv } from '../files';
 import { Podium } from './podium';
 import { PointsSheet } from './points-sheet';
 import { StandingRow, trendBadge } from './standing-row';
@@ -71,7 +72,20 @@ function League({ table }: { table: LeagueTable }): ReactNode {
       actions={actions}
       holdsList
     >
-      <LongList items={items} keyOf={({ playerId }) => playerId} header={header}>
+      <LongList
+        items={items}
+        keyOf={({ playerId }) => playerId}
+        header={header}
+        footer={
+          items.length > 0 && (
+            <Button
+              label="Export as CSV"
+              variant="quiet"
+              onPress={() => saveCsv(api('GET /leagues/:leagueId/standings-export', { leagueId }))}
+            />
+          )
+        }
+      >
         {(row) => <StandingRow row={row} isMe={row === mine} onPress={() => setOpenId(row.playerId)} />}
       </LongList>
       {opened && (

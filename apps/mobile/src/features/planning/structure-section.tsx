@@ -6,11 +6,12 @@ import {
   STRUCTURE_PRESETS,
   type StructurePreset,
 } from '@poker/rules';
-import { Save, WandSparkles } from 'lucide-react-native';
+import { FileUp, Save, WandSparkles } from 'lucide-react-native';
 import { type ReactNode, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { readWhole, useApiQuery } from '../../data';
 import { Button, Chip, Chips, ChoiceField, Disclosure, FormError, FormField, formatMinutes } from '../../ui';
+import { FileSheet } from './file-sheet';
 import { GeneratorSheet } from './generator-sheet';
 import { LevelEditor } from './level-editor';
 import { readLevels } from './schema';
@@ -36,7 +37,7 @@ export function StructureSection({ form, clubId }: { form: PlanForm; clubId: str
   });
   const { errors } = useFormState({ control, name: ['blindStructure', 'startingChips'] });
   const templates = useApiQuery('GET /clubs/:clubId/templates', { clubId }).data?.items ?? [];
-  const [sheet, setSheet] = useState<'generator' | 'templates' | null>(null);
+  const [sheet, setSheet] = useState<'generator' | 'file' | 'templates' | null>(null);
   const levels = readLevels(typedLevels);
   const startingChips = readWhole(stack) ?? 0;
   const minutes = levels && likelyMinutes(levels, startingChips * (readWhole(capacity) ?? 0));
@@ -73,6 +74,7 @@ export function StructureSection({ form, clubId }: { form: PlanForm; clubId: str
       >
         <FormError message={errors.blindStructure?.message ?? errors.blindStructure?.root?.message} />
         <Button label="Fit to your chips and time" icon={WandSparkles} onPress={() => setSheet('generator')} />
+        <Button label="Read from a file" icon={FileUp} onPress={() => setSheet('file')} />
         <FormField control={control} name="startingChips" label="Starting stack" inputMode="numeric" />
         <ChoiceField control={control} name="anteType" label="Ante" options={ANTES} />
         <LevelEditor form={form} />
@@ -90,6 +92,12 @@ export function StructureSection({ form, clubId }: { form: PlanForm; clubId: str
           startingChips={stack}
           anteType={anteType}
           onDone={choose}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'file' && (
+        <FileSheet
+          onDone={(blindStructure) => choose({ blindStructure, startingChips })}
           onClose={() => setSheet(null)}
         />
       )}

@@ -1,18 +1,9 @@
 import { ApiError } from '@poker/client';
 import { settingsProblems } from '@poker/rules';
 import { type ReactNode, useEffect, useState } from 'react';
-import { refresh, useApiQuery, useIsOnline, useTypedForm } from '../../data';
-import {
-  Button,
-  ChoiceField,
-  DateTimeField,
-  Disclosure,
-  FieldRow,
-  FormError,
-  FormField,
-  LeaveGuard,
-  Screen,
-} from '../../ui';
+import { refresh, useIsOnline, useTypedForm } from '../../data';
+import { Button, DateTimeField, Disclosure, FieldRow, FormError, FormField, LeaveGuard, Screen } from '../../ui';
+import { LeagueField } from '../leagues';
 import { ExtrasSection } from './extras-section';
 import { PayoutsSection } from './payouts-section';
 import { type Request, requestOf, schemaFor } from './schema';
@@ -32,7 +23,6 @@ export function TournamentForm({ club, isNew, initial, save, children }: Props):
   const { currency } = club;
   const form = useTypedForm(schemaFor(currency), initial);
   const { control, formState } = form;
-  const leagues = useApiQuery('GET /clubs/:clubId/leagues', { clubId: club.id }).data?.items ?? [];
   const [failure, setFailure] = useState<string>();
   const [leave, setLeave] = useState<(() => void) | null>(null);
   useEffect(() => leave?.(), [leave]);
@@ -92,14 +82,7 @@ export function TournamentForm({ club, isNew, initial, save, children }: Props):
         />
         <FormField control={control} name="capacity" label="Capacity" inputMode="numeric" selectTextOnFocus />
       </FieldRow>
-      {leagues.length > 0 && (
-        <ChoiceField
-          control={control}
-          name="leagueId"
-          label="League"
-          options={[[null, 'None'], ...leagues.map(({ id, name }) => [id, name] as const)]}
-        />
-      )}
+      <LeagueField control={control} name="leagueId" clubId={club.id} />
       <StructureSection form={form} clubId={club.id} />
       <PayoutsSection form={form} currency={currency} />
       <ExtrasSection form={form} currency={currency} />

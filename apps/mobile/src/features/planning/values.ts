@@ -48,7 +48,7 @@ export function levelValues(level: Omit<BlindLevel, 'minutes'> & { minutes: numb
   };
 }
 
-type Plan = Omit<TournamentDetails, 'id' | 'clubId' | 'clubName' | 'timeZone'>;
+type Plan = Omit<TournamentDetails, 'id' | 'clubId' | 'clubName' | 'timeZone' | 'isPastResult'>;
 
 export function valuesOf(plan: Plan): Values {
   const { currency, rebuy, addOn } = plan;

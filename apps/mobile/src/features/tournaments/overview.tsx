@@ -18,6 +18,7 @@ export function Overview({ tournament, isClosed }: { tournament: Tournament; isC
   const isOver = status === 'finished' || status === 'cancelled';
   const badge = isOver ? null : entryBadge(myEntry(tournament), isClosed);
   const there = clubTime(startsAt, tournament.timeZone);
+  const isStaff = hasRole(tournament.me.role, 'staff');
   const address = `/tournaments/${tournament.id}`;
   return (
     <View style={{ gap: 12 }}>
@@ -42,10 +43,22 @@ export function Overview({ tournament, isClosed }: { tournament: Tournament; isC
         {!isOver && <ListItem role="link" icon={Timer} title="Live clock" onPress={open(`${address}/clock`)} />}
         <ListItem role="link" icon={MessageCircle} title="Lobby chat" onPress={open(`${address}/chat`)} />
         {!isOver && <ListItem role="link" icon={Maximize} title="Display" onPress={open(`${address}/display`)} />}
-        <ListItem role="link" icon={Layers} title="Blind structure" onPress={open(`${address}/structure`)} />
+        {tournament.blindStructure.some(({ isBreak }) => !isBreak) && (
+          <ListItem role="link" icon={Layers} title="Blind structure" onPress={open(`${address}/structure`)} />
+        )}
         {leagueId && <ListItem role="link" icon={Trophy} title="League table" onPress={open(`/leagues/${leagueId}`)} />}
       </List>
-      {hasRole(tournament.me.role, 'staff') && (
+      {isStaff && tournament.isPastResult && (
+        <List>
+          <ListItem
+            role="link"
+            icon={Pencil}
+            title="Correct this result"
+            onPress={open(`/clubs/${tournament.clubId}/past-result?edit=${tournament.id}`)}
+          />
+        </List>
+      )}
+      {isStaff && !tournament.isPastResult && (
         <List>
           <ListItem
             role="link"

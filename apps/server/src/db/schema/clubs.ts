@@ -12,6 +12,17 @@ export const clubs = pgTable('clubs', {
   createdAt: createdAt(),
 });
 
+/** Undoing one deletes the row, and with it the nights and totals that it brought. */
+export const imports = pgTable('imports', {
+  id: primaryId(),
+  clubId: uuid()
+    .notNull()
+    .references(() => clubs.id, { onDelete: 'cascade' }),
+  label: text().notNull(),
+  guestIds: uuid().array().notNull(),
+  createdAt: createdAt(),
+});
+
 /** A club's record of a person. It outlives their membership and their account, because results point at it. */
 export const players = pgTable(
   'players',

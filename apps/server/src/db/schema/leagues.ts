@@ -11,7 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { createdAt, primaryId } from '../columns';
-import { clubs, players } from './clubs';
+import { clubs, imports, players } from './clubs';
 
 export const leagues = pgTable(
   'leagues',
@@ -53,6 +53,7 @@ export const adjustments = pgTable(
     ...leagueAndPlayer(),
     points: doublePrecision().notNull(),
     reason: text().notNull(),
+    importId: uuid().references(() => imports.id, { onDelete: 'cascade' }),
     createdAt: createdAt(),
   },
   (table) => [index().on(table.leagueId)],

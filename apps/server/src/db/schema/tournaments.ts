@@ -14,7 +14,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { createdAt, instant, money, primaryId } from '../columns';
-import { clubs, players } from './clubs';
+import { clubs, imports, players } from './clubs';
 import { leagues } from './leagues';
 
 export const tournaments = pgTable(
@@ -31,11 +31,16 @@ export const tournaments = pgTable(
     capacity: integer().notNull(),
     createdAt: createdAt(),
 
+    importId: uuid().references(() => imports.id, { onDelete: 'cascade' }),
+    /** Of the night as its file gave it, so that importing the file again adds nothing. */
+    fingerprint: text(),
+
     // Derived from the floor log, for lists and the registration functions to read.
     settings: jsonb().$type<FloorSettings>().notNull(),
     summary: jsonb().$type<FloorSummary>().notNull(),
     status: text({ enum: TOURNAMENT_STATUSES }).notNull(),
     entriesCloseAt: instant(),
+    /** Null for a past result, which has no log. */
     lastActionId: uuid(),
 
     // Kept by settle_waitlist and register_player.

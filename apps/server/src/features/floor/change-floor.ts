@@ -12,6 +12,7 @@ import { eq } from 'drizzle-orm';
 import { type Db, only } from '../../db/database';
 import { actions } from '../../db/schema/floor';
 import { tournaments } from '../../db/schema/tournaments';
+import { conflict } from '../../refused';
 import { derivedColumns, saveDerived } from './derived';
 import { loadLedger, rememberLedger } from './log';
 
@@ -64,6 +65,8 @@ export async function changeFloor<Result>(
     const tournament = only(
       await tx.select().from(tournaments).where(eq(tournaments.id, tournamentId)).for('no key update'),
     );
+    if (tournament.lastActionId === null)
+      throw conflict('past-result', 'This night has no clock or log. Edit its result instead.');
     const before = await loadLedger(tx, tournament);
     const draft = new FloorDraft(tournament, before);
     const result = await work(draft, tx);

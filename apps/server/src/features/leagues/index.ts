@@ -1,1 +1,2 @@
 export { leaguesFeature } from './routes';
+export { loadTable } from './table';

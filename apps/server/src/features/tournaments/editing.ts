@@ -73,7 +73,7 @@ function playable(settings: FloorSettings): FloorSettings {
   return settings;
 }
 
-async function requireOwnLeague(tx: Db, clubId: string, leagueId: string | null | undefined): Promise<void> {
+export async function requireOwnLeague(tx: Db, clubId: string, leagueId: string | null | undefined): Promise<void> {
   if (leagueId && !(await tx.$count(leagues, and(eq(leagues.id, leagueId), eq(leagues.clubId, clubId))))) {
     throw invalid('That league is not one of this club’s.', 'leagueId');
   }

@@ -1,2 +1,2 @@
-export { createTournament } from './editing';
+export { createTournament, requireOwnLeague } from './editing';
 export { tournamentsFeature } from './routes';

@@ -33,6 +33,7 @@ export async function loadHeader(db: Db, tournamentId: string): Promise<Header> 
       leagueId,
       name,
       capacity,
+      isPastResult: row.lastActionId === null,
       startsAt: row.startsAt.toISOString(),
     },
     figures: { ...row.summary, fieldSize, slotsTaken, version },

@@ -27,7 +27,7 @@ export function readDelimited(text: string): Sheet {
   const content = text.slice(hint.length).replace(/\r\n?/g, '\n');
   const delimiter = hinted ?? delimiterOf(content);
   // A space between the delimiter and an opening quote would make the quote part of the text.
-  const unpadded = content.replaceAll(`${delimiter} "`, `${delimiter}"`);
+  const unpadded = content.replace(new RegExp(`([${delimiter}]) "(?!")`, 'g'), '$1"');
   const { data, errors } = Papa.parse<string[]>(unpadded, { delimiter, preview: FILE_LIMITS.rows + 1 });
   const unclosed = errors.find(({ code }) => code === 'MissingQuotes');
   if (unclosed) throw unreadable(`Row ${(unclosed.row ?? 0) + 1} opens a quotation mark that is never closed.`);

@@ -1,0 +1,1 @@
+export { PastResultScreen as default } from '../../../features/history';

@@ -1,0 +1,36 @@
+import { FileUp } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { object, string } from 'yup';
+import { showFailure, useTypedForm } from '../../data';
+import { type PickedFile, pickFiles } from '../../device/pick-files';
+import { Button, FormField, Text } from '../../ui';
+
+const schema = object({ text: string().required('Copy the cells from your spreadsheet, and paste them here.') });
+
+export function FileSource({
+  takesSeveral = false,
+  onChosen,
+}: {
+  takesSeveral?: boolean;
+  onChosen: (files: PickedFile[]) => void;
+}): ReactNode {
+  const { control, handleSubmit } = useTypedForm(schema, { text: '' });
+  return (
+    <>
+      <Text tone="muted">
+        CSV, TSV, xlsx or Tournament Director. You see how it was read before anything is stored.
+      </Text>
+      <Button
+        label={takesSeveral ? 'Choose files' : 'Choose a file'}
+        icon={FileUp}
+        variant="primary"
+        onPress={() => pickFiles(takesSeveral).then((files) => files.length > 0 && onChosen(files), showFailure)}
+      />
+      <FormField control={control} name="text" label="Or paste" multiline autoCorrect={false} />
+      <Button
+        label="Read what I pasted"
+        onPress={handleSubmit(({ text }) => onChosen([{ name: 'Pasted', bytes: new TextEncoder().encode(text) }]))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import { FileDown, FileUp, ListPlus } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { api } from '../../data';
+import { ListItem } from '../../ui';
+import { saveCsv } from '../files';
+
+export function HistoryLinks({ clubId, onChosen }: { clubId: string; onChosen: () => void }): ReactNode {
+  const choose = (next: () => unknown) => (): void => {
+    onChosen();
+    next();
+  };
+  return (
+    <>
+      <ListItem icon={FileUp} title="Import results" onPress={choose(() => router.push(`/clubs/${clubId}/import`))} />
+      <ListItem
+        icon={ListPlus}
+        title="Enter a past result"
+        onPress={choose(() => router.push(`/clubs/${clubId}/past-result`))}
+      />
+      <ListItem
+        icon={FileDown}
+        title="Export results"
+        onPress={choose(() => saveCsv(api('GET /clubs/:clubId/results-export', { clubId })))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReplyOf } from '@poker/contract';
+import { useState } from 'react';
+import { api } from '../../data';
+import type { PickedFile } from '../../device/pick-files';
+import type { Answers } from '../files';
+
+export interface ReadFile {
+  key: string;
+  file: PickedFile;
+  answers: Answers;
+  reading: ReplyOf<'POST /files/results'>;
+}
+
+interface Readings {
+  files: ReadFile[];
+  /** "Reading 3 of 12", or null when done. */
+  progress: string | null;
+  readAll(files: PickedFile[]): Promise<void>;
+  answer(file: ReadFile, answers: Answers): Promise<void>;
+}
+
+const NOTHING = { tournaments: [], totals: [], sheets: [], sheet: '', columns: [], doubts: [] };
+
+export function useReadings(currency: string): Readings {
+  const [files, setFiles] = useState<ReadFile[]>([]);
+  const [progress, setProgress] = useState<string | null>(null);
+
+  const read = (file: PickedFile, answers: Answers): Promise<ReadFile['reading']> =>
+    api('POST /files/results', {
+      body: file.bytes,
+      query: { ...answers, currency, name: file.name, preview: true },
+    }).catch(({ message }: Error) => ({ ...NOTHING, problem: { code: 'unreadable-file', message } }));
+
+  return {
+    files,
+    progress,
+    async readAll(picked) {
+      const done: ReadFile[] = [];
+      for (const [index, file] of picked.entries()) {
+        setProgress(`Reading ${index + 1} of ${picked.length}`);
+        done.push({ key: `${index} ${file.name}`, file, answers: {}, reading: await read(file, {}) });
+      }
+      setFiles(done);
+      setProgress(null);
+    },
+    async answer(old, more) {
+      const answers = { ...old.answers, ...more };
+      const reading = await read(old.file, answers);
+      setFiles((all) => all.map((one) => (one.key === old.key ? { ...old, answers, reading } : one)));
+    },
+  };
+}

@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { createClub, createTournament, startTestServer } from '../../testing';
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+const nightOf = (source, names) => ({
+  source,
+  name: source,
+  startsAt: '2026-02-21T19:00:00Z',
+  buyIn: 2000,
+  currency: 'EUR',
+  results: names.map((name, index) => ({ name, playerId: null, place: index + 1, winnings: index === 0 ? 4050 : 0 })),
+});
+
+async function newClub() {
+  const club = await createClub(server);
+  const {
+    clubId,
+    host: { api },
+  } = club;
+  const league = { name: 'Winter', seasonStart: '2026-01-01', seasonEnd: '2026-06-01', pointsTable: [10, 6] };
+  const { id: leagueId } = await api('POST /clubs/:clubId/leagues', { clubId, body: league });
+  return {
+    ...{ club, clubId, leagueId, api },
+    bring: (nights, totals = []) =>
+      api('POST /clubs/:clubId/imports', { clubId, body: { label: 'Sheet', leagueId, nights, totals } }),
+    table: async () =>
+      (await api('GET /leagues/:leagueId/standings', { leagueId })).items.map(
+        ({ name, points }) => `${name} ${points}`,
+      ),
+    roster: async () => (await api('GET /clubs/:clubId/players', { clubId })).items.map(({ name }) => name),
+  };
+}
+
+test('an import scores, adds nothing when repeated, and undoes whole', async () => {
+  const { api, clubId, bring, table, roster } = await newClub();
+  const sheet = [
+    [nightOf('Week 1', ['Jo', 'Vik']), nightOf('Week 2', ['jo', 'Vik'])],
+    [{ name: 'Vik', playerId: null, points: 9 }],
+  ];
+  expect(await bring(...sheet)).toEqual({ nights: 2, totals: 1, skipped: 0 });
+  expect(await bring(...sheet)).toEqual({ nights: 0, totals: 0, skipped: 3 });
+  expect([await table(), await roster()]).toEqual([
+    ['Vik 21', 'Jo 20'],
+    ['Host', 'Jo', 'Vik'],
+  ]);
+  const [{ id: importId }] = (await api('GET /clubs/:clubId/imports', { clubId })).items;
+  await api('DELETE /clubs/:clubId/imports/:importId', { clubId, importId });
+  expect([await table(), await roster()]).toEqual([[], ['Host']]);
+});
+
+test('one bad night stores none, and another club’s player is refused', async () => {
+  const { bring, roster } = await newClub();
+  await expect(bring([nightOf('Good', ['Jo', 'Vik']), nightOf('Bad', ['Jo', 'JO'])])).rejects.toThrow(
+    'JO is in Bad twice.',
+  );
+  const foreign = { name: 'Host', playerId: (await createClub(server)).host.playerId, points: 1 };
+  await expect(bring([], [foreign])).rejects.toMatchObject({ status: 404 });
+  expect(await roster()).toEqual(['Host']);
+});
+
+test('an export keeps a formula as text, and reads back', async () => {
+  const { api, clubId, leagueId, bring } = await newClub();
+  await bring([nightOf('Week 1', ['=1+1', 'Åsa, "Ace"'])]);
+  const readBack = ({ csv }) => api('POST /files/results', { body: new TextEncoder().encode(csv) });
+  const file = await api('GET /clubs/:clubId/results-export', { clubId });
+  expect(file.csv).toContain(`"'=1+1"`);
+  expect((await readBack(file)).tournaments).toMatchObject([
+    {
+      name: 'Week 1',
+      date: '2026-02-21',
+      buyIn: 2000,
+      results: [
+        { name: '=1+1', winnings: 4050, spent: 2000 },
+        { name: 'Åsa, "Ace"', place: 2 },
+      ],
+    },
+  ]);
+  expect((await readBack(await api('GET /leagues/:leagueId/standings-export', { leagueId }))).totals).toEqual([
+    { name: '=1+1', points: 10 },
+    { name: 'Åsa, "Ace"', points: 6 },
+  ]);
+});
+
+test('a result entered by hand takes no floor actions, and cannot replace a night that was run', async () => {
+  const { api, club, clubId, leagueId } = await newClub();
+  const enter = (tournamentId) =>
+    api('PUT /clubs/:clubId/past-results/:tournamentId', {
+      clubId,
+      tournamentId,
+      body: { ...nightOf('By hand', ['Jo', 'Vik']), leagueId },
+    });
+  const tournamentId = randomUUID();
+  await enter(tournamentId);
+  expect(await api('GET /tournaments/:tournamentId', { tournamentId })).toMatchObject({
+    status: 'finished',
+    prizePool: 4050,
+    isPastResult: true,
+  });
+  await expect(
+    api('POST /tournaments/:tournamentId/actions', { tournamentId, body: { id: randomUUID(), type: 'start' } }),
+  ).rejects.toMatchObject({ code: 'past-result' });
+  await expect(enter((await createTournament(club)).tournamentId)).rejects.toMatchObject({ status: 404 });
+});

@@ -1,0 +1,20 @@
+import type { Feature } from '../../feature';
+import { exportResults, exportStandings } from './exports';
+import { importHistory, listImports, undoImport } from './imports';
+import { deletePastResult, loadPastResult, savePastResult } from './past-results';
+
+export const historyFeature: Feature = ({ db }) => ({
+  handlers: {
+    'POST /clubs/:clubId/imports': ({ clubId, body }) => importHistory(db, clubId, body),
+    'GET /clubs/:clubId/imports': ({ clubId }) => listImports(db, clubId),
+    'DELETE /clubs/:clubId/imports/:importId': ({ clubId, importId }) => undoImport(db, clubId, importId),
+    'PUT /clubs/:clubId/past-results/:tournamentId': ({ clubId, tournamentId, body }) =>
+      savePastResult(db, clubId, tournamentId, body),
+    'GET /clubs/:clubId/past-results/:tournamentId': ({ clubId, tournamentId }) =>
+      loadPastResult(db, clubId, tournamentId),
+    'DELETE /clubs/:clubId/past-results/:tournamentId': ({ clubId, tournamentId }) =>
+      deletePastResult(db, clubId, tournamentId),
+    'GET /clubs/:clubId/results-export': ({ clubId }) => exportResults(db, clubId),
+    'GET /leagues/:leagueId/standings-export': ({ leagueId, member }) => exportStandings(db, leagueId, member),
+  },
+});

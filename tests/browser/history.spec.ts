@@ -1,0 +1,77 @@
+import { readFileSync } from 'node:fs';
+import { saveOf } from '../../apps/server/src/features/files/testing/save';
+import { button, createClub, expect, field, test, text } from './support';
+
+async function choose(page, label, files) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, label).click()]);
+  await chooser.setFiles(
+    Object.entries(files).map(([name, content]) => ({ name, mimeType: 'text/plain', buffer: Buffer.from(content) })),
+  );
+}
+
+test('an organiser imports a sheet and a save, corrects a night, exports and undoes', async ({ phone, server }) => {
+  const {
+    clubId,
+    host,
+    members: [ana],
+  } = await createClub(server, ['Ana Lopez']);
+  const page = await phone(host, `/clubs/${clubId}`);
+  await button(page, 'Club options').click();
+  await button(page, 'Import results').click();
+  await choose(page, 'Choose files', {
+    'spring.csv': 'Date;Player;Place;Prize\n03/04/2026;Ana;1;30,50\n03/04/2026;Jo;2;\n03/04/2026;Lee;;5',
+    'winter.tdt': saveOf({ Jo: [null], Vik: [[5, 'Jo']] }, { Jo: 50 }),
+    'unfinished.tdt': saveOf({ Jo: [null], Vik: [null] }, {}),
+  });
+  await expect(text(page, 'This tournament is unfinished')).toBeVisible();
+  await expect(text(page, '€10 more paid than taken')).toBeVisible();
+  await page.getByRole('radio', { name: 'Day first' }).click();
+  await expect(text(page, 'Lee has “5” but no place')).toBeVisible();
+  await button(page, 'Names').click();
+  await button(page, 'Ana New guest').click();
+  await button(page, 'Ana Lopez').click();
+  await button(page, 'Import').click();
+  await expect(text(page, 'Imported 2 nights')).toBeVisible();
+  const [result] = (await ana.api('GET /me/results')).items;
+  expect(result).toMatchObject({ place: 1, winnings: 3050, startsAt: expect.stringContaining('2026-04-03') });
+
+  await page.goto(`/tournaments/${result.tournamentId}`);
+  await page.getByRole('link', { name: 'Correct this result' }).click();
+  await field(page, 'Prize 1').fill('35');
+  await button(page, 'Save result').click();
+  await expect(page.getByRole('group', { name: 'Prize pool' })).toContainText('€35');
+
+  await page.goto(`/clubs/${clubId}`);
+  await button(page, 'Club options').click();
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export results').click()]);
+  expect(readFileSync(await download.path(), 'utf8')).toContain('2026-04-03,Club night,1,Ana Lopez,35.00');
+
+  await page.goto(`/clubs/${clubId}/import`);
+  await button(page, 'Undo').click();
+  await button(page, 'Undo import').click();
+  await expect.poll(async () => (await ana.api('GET /me/results')).items).toEqual([]);
+});
+
+test('a past result is entered by hand, and a pasted structure gets its level length', async ({ phone, server }) => {
+  const { clubId, host } = await createClub(server);
+  const page = await phone(host, `/clubs/${clubId}/past-result`);
+  for (const [label, typed] of Object.entries({
+    Name: 'Last spring',
+    'Player 1': 'host',
+    'Prize 1': '40',
+    'Player 2': 'Jo',
+  }))
+    await field(page, label).fill(typed);
+  await button(page, 'Save result').click();
+  await expect(text(page, 'You finished 1st')).toBeVisible();
+
+  await page.goto(`/clubs/${clubId}/new-tournament`);
+  await button(page, 'Levels').click();
+  await button(page, 'Read from a file').click();
+  await field(page, 'Or paste').fill('5\t10\n10\t20');
+  await button(page, 'Read what I pasted').click();
+  await page.getByRole('radio', { name: '15', exact: true }).click();
+  await button(page, 'Use these levels').click();
+  await expect(field(page, 'Level 2 big blind')).toHaveValue('20');
+  await expect(field(page, 'Level 2 minutes')).toHaveValue('15');
+});
