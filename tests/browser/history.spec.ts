@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { saveOf } from '../../apps/server/src/features/files/testing/save';
-import { button, createClub, expect, field, test, text } from './support';
+import { button, createClub, createTournament, expect, field, test, text } from './support';
 
 async function choose(page, label, files) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, label).click()]);
@@ -74,4 +74,39 @@ test('a past result is entered by hand, and a pasted structure gets its level le
   await button(page, 'Use these levels').click();
   await expect(field(page, 'Level 2 big blind')).toHaveValue('20');
   await expect(field(page, 'Level 2 minutes')).toHaveValue('15');
+});
+
+test('a member claims a guest’s history, staff merge a duplicate, and the public table shows it', async ({
+  phone,
+  server,
+}) => {
+  const club = await createClub(server, ['Maya']);
+  const { clubId, host } = club;
+  const league = { name: 'Winter', seasonStart: '2026-01-01', seasonEnd: '2026-06-01', pointsTable: [10, 6] };
+  const { id: leagueId } = await host.api('POST /clubs/:clubId/leagues', { clubId, body: league });
+  const [may, jo, joe] = await Promise.all(['May', 'Jo', 'Joe'].map(club.addGuest));
+  for (const second of [jo, joe]) await (await createTournament(club, { leagueId })).finishInOrder([may, second]);
+
+  const [member, staff] = [await phone(club.members[0], `/clubs/${clubId}`), await phone(host, `/clubs/${clubId}`)];
+  for (const page of [member, staff]) await page.getByRole('tab', { name: 'Members' }).click();
+  await button(member, /May Guest/).click();
+  await button(member, 'That was me').click();
+  await button(staff, 'Approve').click();
+  await expect(button(staff, /May Guest/)).toBeHidden();
+  await button(staff, /Joe Guest/).click();
+  await button(staff, 'Merge into another player').click();
+  await button(staff.getByRole('dialog'), 'Jo Guest').click();
+  await button(staff, 'Merge').click();
+  await expect(staff.getByRole('dialog')).toHaveCount(0);
+
+  await staff.goto(`/leagues/${leagueId}/edit`);
+  await button(staff, 'Public link').click();
+  await button(staff, 'Create link').click();
+  const outsider = await phone(null, await text(staff, /\/standings\//).textContent());
+  for (const name of ['1st: Maya, 20 pts', '2nd: Jo, 12 pts'])
+    await expect(outsider.getByRole('img', { name })).toBeVisible();
+  await button(staff, 'Revoke link').click();
+  await expect(button(staff, 'Create link')).toBeVisible();
+  await outsider.reload();
+  await expect(text(outsider, 'no longer public')).toBeVisible();
 });

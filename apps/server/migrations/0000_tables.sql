@@ -92,6 +92,11 @@ CREATE TABLE "votes" (
 	CONSTRAINT "votes_message_id_player_id_pk" PRIMARY KEY("message_id","player_id")
 );
 --> statement-breakpoint
+CREATE TABLE "claims" (
+	"player_id" uuid PRIMARY KEY NOT NULL,
+	"guest_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "clubs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -199,7 +204,9 @@ CREATE TABLE "leagues" (
 	"season_end" date NOT NULL,
 	"points_table" jsonb NOT NULL,
 	"formula" text,
-	"best_of" integer
+	"best_of" integer,
+	"public_code" text,
+	CONSTRAINT "leagues_public_code_unique" UNIQUE("public_code")
 );
 --> statement-breakpoint
 CREATE TABLE "house_rules" (
@@ -343,6 +350,8 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_message_id_messages_id_fk" FOREIGN
 ALTER TABLE "reports" ADD CONSTRAINT "reports_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "votes" ADD CONSTRAINT "votes_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "votes" ADD CONSTRAINT "votes_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_guest_id_players_id_fk" FOREIGN KEY ("guest_id") REFERENCES "public"."players"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "email_invitations" ADD CONSTRAINT "email_invitations_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "imports" ADD CONSTRAINT "imports_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "players" ADD CONSTRAINT "players_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -9,6 +9,7 @@ import { historyEndpoints } from './history';
 import { identityEndpoints } from './identities';
 import { leagueEndpoints } from './leagues';
 import { mailEndpoints } from './mail';
+import { mergingEndpoints } from './merging';
 import { newsEndpoints } from './news';
 import { notificationEndpoints } from './notifications';
 import { passEndpoints } from './pass';
@@ -30,6 +31,7 @@ export const endpoints = {
   ...identityEndpoints,
   ...leagueEndpoints,
   ...mailEndpoints,
+  ...mergingEndpoints,
   ...newsEndpoints,
   ...notificationEndpoints,
   ...passEndpoints,

@@ -73,4 +73,9 @@ export const historyEndpoints = {
   'DELETE /clubs/:clubId/past-results/:tournamentId': { summary: 'Delete such a night', access: 'staff' },
   'GET /clubs/:clubId/results-export': { summary: 'Every result, as CSV', access: 'staff', reply: csvFile },
   'GET /leagues/:leagueId/standings-export': { summary: 'The table, as CSV', access: 'member', reply: csvFile },
+  'GET /tournaments/:tournamentId/cash-up-export': {
+    summary: 'Who paid and is owed what, as CSV',
+    access: 'staff',
+    reply: csvFile,
+  },
 } satisfies Endpoints;

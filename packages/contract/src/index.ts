@@ -13,6 +13,7 @@ export * from './history';
 export * from './identities';
 export * from './leagues';
 export * from './mail';
+export * from './merging';
 export * from './news';
 export * from './notifications';
 export * from './pass';

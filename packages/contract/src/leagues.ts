@@ -57,7 +57,21 @@ const pointsOrigin = z.object({
   adjustments: z.array(z.object({ id, points: z.number(), reason: z.string() })),
 });
 
+const publicLink = z.object({ code: z.string().nullable().describe('The table is at /standings/{code}') });
+
 export const leagueEndpoints = {
+  'GET /standings/:code': {
+    summary: 'A table that staff have made public',
+    access: 'public',
+    reply: itemsOf(standing.omit({ playerId: true })).extend({ name: z.string() }),
+  },
+  'GET /leagues/:leagueId/public-link': { summary: 'The table’s public link', access: 'staff', reply: publicLink },
+  'POST /leagues/:leagueId/public-link': {
+    summary: 'Make a new public link, revoking the old',
+    access: 'staff',
+    reply: publicLink,
+  },
+  'DELETE /leagues/:leagueId/public-link': { summary: 'Revoke the public link', access: 'staff' },
   'GET /clubs/:clubId/leagues': { summary: 'A club’s leagues, latest first', access: 'member', reply: itemsOf(league) },
   'POST /clubs/:clubId/leagues': { summary: 'Create a league', access: 'staff', body: leagueFields, reply: created },
   'PUT /leagues/:leagueId': { summary: 'Edit a league', access: 'staff', body: leagueFields },

@@ -10,6 +10,7 @@ import { historyFeature } from './history';
 import { identitiesFeature } from './identities';
 import { leaguesFeature } from './leagues';
 import { mailFeature } from './mail';
+import { mergingFeature } from './merging';
 import { newsFeature } from './news';
 import { notificationsFeature } from './notifications';
 import { passFeature } from './pass';
@@ -31,6 +32,7 @@ export const FEATURES: Feature[] = [
   identitiesFeature,
   leaguesFeature,
   mailFeature,
+  mergingFeature,
   newsFeature,
   notificationsFeature,
   passFeature,

@@ -26,7 +26,7 @@ export interface QueuedAction extends Stamp {
 
 /** The request that makes the server store the price and the seat that staff were shown. */
 export function asShown(action: Action): ActionRequest {
-  if (action.type === 'undo') return action;
+  if (action.type === 'undo' || action.type === 'merge') return action;
   return action.type === 'amend' ? { ...action, action: playAsShown(action.action) } : playAsShown(action);
 }
 

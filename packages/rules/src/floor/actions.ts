@@ -73,8 +73,15 @@ export type PlayAction =
   | { type: 'closeEntries' | 'cancel' }
   | { type: 'configure'; settings: FloorSettings };
 
+/** Two records turned out to be one person. Earlier lines are read as naming `intoId`. Only the server makes one. */
+export interface Merge {
+  type: 'merge';
+  playerId: PlayerId;
+  intoId: PlayerId;
+}
+
 export type Correction =
-  { type: 'undo'; actionId: ActionId } | { type: 'amend'; actionId: ActionId; action: PlayAction };
+  Merge | { type: 'undo'; actionId: ActionId } | { type: 'amend'; actionId: ActionId; action: PlayAction };
 
 export type Action = PlayAction | Correction;
 
@@ -105,9 +112,13 @@ export type PlayRequest = Exclude<PlayAction, Purchase> | PurchaseRequest;
 
 /** An action as staff send it, before prices are filled in and seats drawn. */
 export type ActionRequest =
-  PlayRequest | { type: 'undo'; actionId: ActionId } | { type: 'amend'; actionId: ActionId; action: PlayRequest };
+  | Merge
+  | PlayRequest
+  | { type: 'undo'; actionId: ActionId }
+  | { type: 'amend'; actionId: ActionId; action: PlayRequest };
 
-export const isCorrection = (action: Action): action is Correction => action.type === 'undo' || action.type === 'amend';
+export const isCorrection = (action: Action): action is Correction =>
+  action.type === 'undo' || action.type === 'amend' || action.type === 'merge';
 
 export const isPurchase = <Kind extends { type: string }>(
   action: Kind,

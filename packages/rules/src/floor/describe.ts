@@ -41,6 +41,8 @@ export function describeAction(action: Action | ActionRequest, vocabulary: Vocab
         : 'Clock moved to a level that was later removed';
     case 'adjustClock':
       return `${formatCountdown(Math.abs(action.seconds) * 1000)} ${action.seconds < 0 ? 'taken off' : 'added to'} the clock`;
+    case 'merge':
+      return `${nameOf(action.playerId)} merged into ${nameOf(action.intoId)}`;
     case 'amend':
       return `Corrected to: ${describeAction(action.action, vocabulary)}`;
     default:
@@ -115,6 +117,6 @@ const PLAIN_REFUSALS = {
   'deal-made': 'The payouts cannot change after a deal. Undo the deal first.',
   'no-such-action': 'That line is not in this tournament’s log.',
   'already-undone': 'That line has already been undone.',
-  'cannot-undo': 'The opening settings cannot be undone. Edit the tournament instead.',
+  'cannot-undo': 'The opening settings and merges cannot be undone.',
   'cannot-amend': 'That line cannot be corrected. Undo it instead.',
 };

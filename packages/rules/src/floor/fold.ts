@@ -1,4 +1,4 @@
-import { type ActionId, isCorrection, type LoggedAction, type PlayAction } from './actions';
+import { type ActionId, isCorrection, type LoggedAction, type Merge, type PlayAction, playersIn } from './actions';
 import { applyAction } from './apply';
 import { emptyFloor, type Floor } from './floor';
 
@@ -42,9 +42,16 @@ export function standingActions(log: readonly LoggedAction[]): LoggedAction<Play
     else if (action.type === 'amend') {
       const original = standing.get(action.actionId);
       if (original) standing.set(original.id, { ...original, action: action.action });
+    } else if (action.type === 'merge') {
+      for (const line of standing.values()) standing.set(line.id, { ...line, action: aliased(line.action, action) });
     }
   }
   return [...standing.values()].sort(inOrderOfPlay);
+}
+
+function aliased(action: PlayAction, { playerId, intoId }: Merge): PlayAction {
+  if (!playersIn(action).includes(playerId)) return action;
+  return JSON.parse(JSON.stringify(action), (_, value) => (value === playerId ? intoId : value));
 }
 
 type Moment = Pick<LoggedAction, 'atMs' | 'seq'>;

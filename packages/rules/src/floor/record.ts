@@ -38,6 +38,12 @@ export function openLedger(settings: FloorSettings, { id, actorId }: Omit<Stamp,
 export function record(ledger: Ledger, request: ActionRequest, stamp: Stamp, random: Random): Recorded {
   if (ledger.log.length >= LIMITS.actionsPerTournament.max) return refuse({ code: 'log-full' });
   const line = { ...stamp, format: ACTION_FORMAT, seq: ledger.log.length + 1 };
+  if (request.type === 'merge') {
+    const bothPlayed = [request.playerId, request.intoId].every((id) => ledger.floor.players.has(id));
+    return bothPlayed
+      ? refuse({ code: 'named-twice', playerId: request.intoId })
+      : rewriteHistory(ledger, { ...line, action: request });
+  }
   if (request.type === 'undo' || request.type === 'amend') return correct(ledger, request, line, random);
 
   const isLate = line.atMs < ledger.latestAtMs;
@@ -64,7 +70,7 @@ export function extendLedger(ledger: Ledger, arrivals: readonly LoggedAction[]):
   return { ...ledger, log, floor, latestAtMs };
 }
 
-type CorrectionRequest = Exclude<ActionRequest, PlayRequest>;
+type CorrectionRequest = Extract<ActionRequest, { actionId: ActionId }>;
 
 function correct(
   ledger: Ledger,
@@ -76,7 +82,9 @@ function correct(
   if (!target) return refuse({ code: 'no-such-action' });
   if (undoneActions(ledger.log).has(target.id)) return refuse({ code: 'already-undone' });
   if (request.type === 'undo') {
-    return target.seq === 1 ? refuse({ code: 'cannot-undo' }) : rewriteHistory(ledger, { ...line, action: request });
+    return target.seq === 1 || target.action.type === 'merge'
+      ? refuse({ code: 'cannot-undo' })
+      : rewriteHistory(ledger, { ...line, action: request });
   }
 
   if (isCorrection(target.action) || target.action.type === 'configure') return refuse({ code: 'cannot-amend' });

@@ -1,10 +1,9 @@
 import type { Player } from '@poker/contract';
-import { plainName, plural } from '@poker/rules';
+import { plural } from '@poker/rules';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { Disclosure, ListItem, SearchField, Sheet, Text } from '../../ui';
-
-const SUGGESTED = 20;
+import { Button, Disclosure, ListItem, Sheet, Text } from '../../ui';
+import { PlayerPicker } from '../members';
 
 interface Props {
   names: string[];
@@ -15,13 +14,11 @@ interface Props {
 
 export function NameMatches({ names, roster, playerIdOf, onMatch }: Props): ReactNode {
   const [open, setOpen] = useState<string>();
-  const [search, setSearch] = useState('');
   const known = names.filter(playerIdOf).length;
 
   function match(playerId: string | null): void {
     if (open !== undefined) onMatch(open, playerId);
     setOpen(undefined);
-    setSearch('');
   }
 
   return (
@@ -43,16 +40,8 @@ export function NameMatches({ names, roster, playerIdOf, onMatch }: Props): Reac
       </Disclosure>
       {open !== undefined && (
         <Sheet title={`Who is ${open}?`} onClose={() => setOpen(undefined)}>
-          <SearchField label="Find a player" value={search} onChange={setSearch} />
-          <View>
-            <ListItem title="A new guest" onPress={() => match(null)} />
-            {roster
-              .filter(({ name }) => plainName(name).includes(plainName(search)))
-              .slice(0, SUGGESTED)
-              .map(({ id, name }) => (
-                <ListItem key={id} title={name} onPress={() => match(id)} />
-              ))}
-          </View>
+          <Button label="A new guest" onPress={() => match(null)} />
+          <PlayerPicker players={roster} onPick={({ id }) => match(id)} />
         </Sheet>
       )}
     </>

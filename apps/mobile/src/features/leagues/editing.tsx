@@ -17,6 +17,7 @@ import {
   Text,
 } from '../../ui';
 import { LeagueForm } from './league-form';
+import { PublicLink } from './public-table';
 import { StandingRow } from './standing-row';
 
 const ROWS_PREVIEWED = 30;
@@ -86,6 +87,7 @@ function EditLeague({ table: { league, items, rounds } }: { table: LeagueTable }
           ))}
         </Disclosure>
       )}
+      <PublicLink leagueId={leagueId} />
       <Button label="Delete league" variant="danger" onPress={() => setIsDeleting(true)} />
       {isDeleting && (
         <ConfirmDialog

@@ -4,9 +4,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar, FIXED, Row, Text, useColors } from '../../ui';
 
+type Ranked = Pick<LeagueRow, 'name' | 'rank' | 'points'>;
+
 const STEP_HEIGHTS = [92, 66, 48];
 
-export function Podium({ rows: [first, second, third] }: { rows: LeagueRow[] }): ReactNode {
+export function Podium({ rows: [first, second, third] }: { rows: Ranked[] }): ReactNode {
   return (
     <Row role="group" aria-label="Podium" style={{ alignItems: 'flex-end', gap: 8 }}>
       <Step row={second} />
@@ -16,7 +18,7 @@ export function Podium({ rows: [first, second, third] }: { rows: LeagueRow[] }):
   );
 }
 
-function Step({ row }: { row: LeagueRow | undefined }): ReactNode {
+function Step({ row }: { row: Ranked | undefined }): ReactNode {
   const { raised, text } = useColors();
   if (!row) return <View style={{ flex: 1 }} />;
   const [isTop, points] = [row.rank === 1, `${formatPoints(row.points)} pts`];

@@ -14,7 +14,7 @@ export function StandingRow({
   isMe,
   onPress,
 }: {
-  row: LeagueRow;
+  row: Omit<LeagueRow, 'playerId'>;
   isMe?: boolean;
   onPress?: () => void;
 }): ReactNode {

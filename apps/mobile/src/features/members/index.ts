@@ -1,2 +1,3 @@
 export { MembersTab } from './members-tab';
+export { PlayerPicker } from './player-picker';
 export { ROLE_NAMES } from './roles';

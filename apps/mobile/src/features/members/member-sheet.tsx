@@ -1,12 +1,21 @@
 import type { Club, Player } from '@poker/contract';
-import { ROLES } from '@poker/rules';
+import { hasRole, ROLES } from '@poker/rules';
 import { type ReactNode, useState } from 'react';
 import { useApiMutation } from '../../data';
 import { Button, Chip, Chips, ConfirmDialog, Sheet, Text } from '../../ui';
+import { ClaimButton, MergeForm } from './merging';
 import { ROLE_NAMES } from './roles';
 
-export function MemberSheet({ club, player, onClose }: { club: Club; player: Player; onClose: () => void }): ReactNode {
+interface Props {
+  club: Club;
+  player: Player;
+  roster: Player[];
+  onClose: () => void;
+}
+
+export function MemberSheet({ club, player, roster, onClose }: Props): ReactNode {
   const ids = { clubId: club.id, playerId: player.id };
+  const isStaff = hasRole(club.role, 'staff');
   const [isAsking, setIsAsking] = useState(false);
   const setRole = useApiMutation('PUT /clubs/:clubId/players/:playerId/role', { onError: () => undefined });
   const remove = useApiMutation('DELETE /clubs/:clubId/players/:playerId');
@@ -41,7 +50,13 @@ export function MemberSheet({ club, player, onClose }: { club: Club; player: Pla
           </Text>
         </>
       )}
-      {player.id !== club.myPlayerId && (
+      {player.isGuest &&
+        (isStaff ? (
+          <MergeForm clubId={club.id} guest={player} roster={roster} />
+        ) : (
+          <ClaimButton clubId={club.id} guest={player} onDone={onClose} />
+        ))}
+      {isStaff && player.id !== club.myPlayerId && (
         <Button label="Remove from club" variant="danger" onPress={() => setIsAsking(true)} />
       )}
     </Sheet>

@@ -8,6 +8,7 @@ import { matches } from '../floor';
 import { AddPlayerSheet } from './add-player-sheet';
 import { InviteSheet } from './invite-sheet';
 import { MemberSheet } from './member-sheet';
+import { Claims } from './merging';
 import { ROLE_NAMES } from './roles';
 
 export function MembersTab({ club }: { club: Club }): ReactNode {
@@ -30,6 +31,7 @@ export function MembersTab({ club }: { club: Club }): ReactNode {
           <Button label="Add player" icon={UserPlus} onPress={() => setOpen('add')} />
         </FieldRow>
       )}
+      {isStaff && <Claims clubId={clubId} roster={players.data?.items ?? []} />}
       <SearchField label="Find a player" value={search} onChange={setSearch} />
       {found.length === 0 && <Text tone="muted">Nobody has that name.</Text>}
     </>
@@ -44,7 +46,7 @@ export function MembersTab({ club }: { club: Club }): ReactNode {
                 leading={<Avatar name={player.name} />}
                 title={player.id === club.myPlayerId ? `${player.name} (you)` : player.name}
                 detail={player.isGuest ? 'Guest' : ROLE_NAMES[player.role]}
-                onPress={canManage(player) ? () => setOpen(player.id) : undefined}
+                onPress={canManage(player) || player.isGuest ? () => setOpen(player.id) : undefined}
               />
             )}
           </LongList>
@@ -52,7 +54,7 @@ export function MembersTab({ club }: { club: Club }): ReactNode {
       </Loaded>
       {open === 'invite' && <InviteSheet clubId={clubId} onClose={close} />}
       {open === 'add' && <AddPlayerSheet clubId={clubId} onClose={close} />}
-      {chosen && <MemberSheet club={club} player={chosen} onClose={close} />}
+      {chosen && <MemberSheet club={club} player={chosen} roster={players.data?.items ?? []} onClose={close} />}
     </>
   );
 }

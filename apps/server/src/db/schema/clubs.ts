@@ -53,3 +53,13 @@ export const emailInvitations = pgTable(
   },
   (table) => [primaryKey({ columns: [table.email, table.clubId] })],
 );
+
+/** A member says that a guest's history is theirs, and waits for staff. */
+export const claims = pgTable('claims', {
+  playerId: uuid()
+    .primaryKey()
+    .references(() => players.id, { onDelete: 'cascade' }),
+  guestId: uuid()
+    .notNull()
+    .references(() => players.id, { onDelete: 'cascade' }),
+});

@@ -26,6 +26,7 @@ export const leagues = pgTable(
     pointsTable: jsonb().$type<number[]>().notNull(),
     formula: text(),
     bestOf: integer(),
+    publicCode: text().unique('leagues_public_code_unique'),
   },
   (table) => [index().on(table.clubId)],
 );

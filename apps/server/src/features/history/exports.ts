@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { currencyDigits, formatPoints, toWholeUnits } from '@poker/rules';
+import { cashUp, currencyDigits, floorEntries, foldLog, formatPoints, toWholeUnits } from '@poker/rules';
 import { eq, sql } from 'drizzle-orm';
 import Papa from 'papaparse';
 import type { Member } from '../../auth/membership';
@@ -7,6 +7,8 @@ import { type Db, only } from '../../db/database';
 import { clubs, players } from '../../db/schema/clubs';
 import { results } from '../../db/schema/results';
 import { tournaments } from '../../db/schema/tournaments';
+import { notFound } from '../../refused';
+import { loadLog } from '../floor';
 import { loadTable } from '../leagues';
 
 interface CsvFile {
@@ -18,9 +20,14 @@ interface CsvFile {
 function csvFile(title: string, fields: string[], data: (string | number)[][]): CsvFile {
   return {
     fileName: `${title.replace(/[^\p{L}\d]+/gu, '-')}.csv`,
-    csv: `\ufeff${Papa.unparse({ fields, data }, { escapeFormulae: /^[=+\-@\t\r]/ })}\r\n`,
+    csv: `\ufeff${Papa.unparse({ fields, data }, { escapeFormulae: /^(?!-\d+(\.\d+)?$)[=+\-@\t\r]/ })}\r\n`,
   };
 }
+
+const inCurrency =
+  (currency: string) =>
+  (amount: number): string =>
+    toWholeUnits(amount, currency).toFixed(currencyDigits(currency));
 
 export async function exportResults(db: Db, clubId: string): Promise<CsvFile> {
   const club = only(await db.select().from(clubs).where(eq(clubs.id, clubId)));
@@ -40,9 +47,7 @@ export async function exportResults(db: Db, clubId: string): Promise<CsvFile> {
 
   const data = rows.map(
     ({ result: { place, winnings, bounties, spent, knockouts }, player, night, buyIn, currency }) => {
-      const amounts = [winnings, bounties, buyIn, spent].map((amount) =>
-        toWholeUnits(amount, currency).toFixed(currencyDigits(currency)),
-      );
+      const amounts = [winnings, bounties, buyIn, spent].map(inCurrency(currency));
       return [
         new TZDate(night.startsAt, club.timeZone).toISOString().slice(0, 10),
         night.name,
@@ -67,5 +72,35 @@ export async function exportStandings(db: Db, leagueId: string, member: Member):
     league.name,
     ['Rank', 'Player', 'Points', 'Played'],
     items.map(({ rank, name, points, played }) => [rank, name, Number(formatPoints(points)), played]),
+  );
+}
+
+export async function exportCashUp(db: Db, clubId: string, tournamentId: string): Promise<CsvFile> {
+  const log = await loadLog(db, tournamentId, {});
+  if (log.length === 0) throw notFound('cash-up');
+  const { floor } = foldLog(log);
+  const { currency } = floor.settings;
+  const { name } = only(
+    await db.select({ name: tournaments.name }).from(tournaments).where(eq(tournaments.id, tournamentId)),
+  );
+  const names = new Map(
+    (await db.select().from(players).where(eq(players.clubId, clubId))).map((player) => [player.id, player.name]),
+  );
+  const accounts = new Map(cashUp(floor).accounts.map((account) => [account.playerId, account]));
+  const data = floorEntries(floor)
+    .sort((a, b) => (a.place ?? 0) - (b.place ?? 0))
+    .map(({ playerId, place, spent, winnings, bounties }) => {
+      const { paidOut = 0, owed = 0 } = accounts.get(playerId) ?? {};
+      return [
+        place ?? '',
+        names.get(playerId) ?? '',
+        ...[spent, winnings, bounties, paidOut, owed].map(inCurrency(currency)),
+        currency,
+      ];
+    });
+  return csvFile(
+    `${name} cash-up`,
+    ['Place', 'Player', 'Spent', 'Prize', 'Bounties', 'Handed over', 'Still owed', 'Currency'],
+    data,
   );
 }

@@ -107,3 +107,27 @@ test('a result entered by hand takes no floor actions, and cannot replace a nigh
   ).rejects.toMatchObject({ code: 'past-result' });
   await expect(enter((await createTournament(club)).tournamentId)).rejects.toMatchObject({ status: 404 });
 });
+
+test('a merge moves nights that were run and imported, survives a later undo, and is refused if both played', async () => {
+  const { api, club, clubId, leagueId, bring, table } = await newClub();
+  await bring([nightOf('Week 1', ['Jo', 'Vik'])]);
+  const id = Object.fromEntries(
+    (await api('GET /clubs/:clubId/players', { clubId })).items.map((player) => [player.name, player.id]),
+  );
+  const night = await createTournament(club, { leagueId });
+  const actionId = await night.finishInOrder([id.Vik, id.Jo]);
+  const merge = (playerId, intoId) =>
+    api('POST /clubs/:clubId/players/:playerId/merge', { clubId, playerId, body: { intoId } });
+
+  await expect(merge(id.Jo, id.Vik)).rejects.toMatchObject({ code: 'both-played' });
+  await merge(id.Jo, id.Host);
+  expect(await table()).toEqual(['Host 16', 'Vik 16']);
+  const { csv } = await api('GET /tournaments/:tournamentId/cash-up-export', { tournamentId: night.tournamentId });
+  const { tournaments } = await api('POST /files/results', { body: new TextEncoder().encode(csv) });
+  expect(tournaments[0].results).toMatchObject([
+    { name: 'Vik', winnings: 1400 },
+    { name: 'Host', place: 2, winnings: 600, spent: 1000 },
+  ]);
+  await night.act({ type: 'undo', actionId });
+  expect(await night.entryOf(club.host)).toMatchObject({ state: 'checkedIn' });
+});

@@ -1,5 +1,5 @@
 import type { Feature } from '../../feature';
-import { exportResults, exportStandings } from './exports';
+import { exportCashUp, exportResults, exportStandings } from './exports';
 import { importHistory, listImports, undoImport } from './imports';
 import { deletePastResult, loadPastResult, savePastResult } from './past-results';
 
@@ -14,6 +14,8 @@ export const historyFeature: Feature = ({ db }) => ({
       loadPastResult(db, clubId, tournamentId),
     'DELETE /clubs/:clubId/past-results/:tournamentId': ({ clubId, tournamentId }) =>
       deletePastResult(db, clubId, tournamentId),
+    'GET /tournaments/:tournamentId/cash-up-export': ({ tournamentId, member }) =>
+      exportCashUp(db, member.clubId, tournamentId),
     'GET /clubs/:clubId/results-export': ({ clubId }) => exportResults(db, clubId),
     'GET /leagues/:leagueId/standings-export': ({ leagueId, member }) => exportStandings(db, leagueId, member),
   },

@@ -11,6 +11,7 @@ import {
   setMultiplier,
   withdrawAdjustment,
 } from './leagues';
+import { loadPublicLink, loadPublicTable, renewPublicLink, revokePublicLink } from './public-link';
 import { loadPointsOrigin, loadTable, previewTable } from './table';
 
 export const leaguesFeature: Feature = ({ db }) => {
@@ -22,6 +23,10 @@ export const leaguesFeature: Feature = ({ db }) => {
 
   return {
     handlers: {
+      'GET /standings/:code': ({ code }) => loadPublicTable(db, code),
+      'GET /leagues/:leagueId/public-link': ({ leagueId }) => loadPublicLink(db, leagueId),
+      'POST /leagues/:leagueId/public-link': ({ leagueId }) => renewPublicLink(db, leagueId),
+      'DELETE /leagues/:leagueId/public-link': ({ leagueId }) => revokePublicLink(db, leagueId),
       'GET /clubs/:clubId/leagues': async ({ clubId }) => ({ items: await listLeagues(db, clubId) }),
       'POST /clubs/:clubId/leagues': ({ member, body }) => andTell(member, createLeague(db, member.clubId, body)),
       'PUT /leagues/:leagueId': ({ member, leagueId, body }) => andTell(member, editLeague(db, leagueId, body)),

@@ -23,7 +23,7 @@ export async function previewTable(db: Db, leagueId: string, scoring: Scoring): 
   return namedRows(db, await loadSeason(db, leagueId, scoring));
 }
 
-async function namedRows(db: Db, { league, season }: LoadedSeason): Promise<LeagueRow[]> {
+export async function namedRows(db: Db, { league, season }: LoadedSeason): Promise<LeagueRow[]> {
   const roster = await db
     .select({ id: players.id, name: players.name })
     .from(players)

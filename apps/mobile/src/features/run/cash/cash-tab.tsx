@@ -2,7 +2,9 @@ import { type Account, type CashUp, cashUp, type Money, sum } from '@poker/rules
 import { Handshake } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { api } from '../../../data';
 import { Button, Card, ListItem, Pill, Row, Text } from '../../../ui';
+import { saveCsv } from '../../files';
 import { compareNames, useDesk } from '../../floor';
 import { RowButton } from '../row-button';
 import { TabList, type TabProps } from '../tab-list';
@@ -21,7 +23,7 @@ const LABELS: Record<keyof (CashUp['moneyIn'] & CashUp['moneyOut']), string> = {
 };
 
 export function CashTab({ top }: TabProps): ReactNode {
-  const { floor, nameOf, open } = useDesk();
+  const { floor, nameOf, open, tournament } = useDesk();
   const { moneyIn, moneyOut, accounts } = cashUp(floor);
   const inOrder = [...accounts].sort((a, b) => b.due - a.due || compareNames(nameOf(a.playerId), nameOf(b.playerId)));
   const isBalanced = sum(Object.values(moneyIn)) === sum(Object.values(moneyOut));
@@ -39,6 +41,15 @@ export function CashTab({ top }: TabProps): ReactNode {
           </Card>
           {!floor.ending && floor.playersLeft > 1 && (
             <Button label="Deals" icon={Handshake} onPress={() => open('Deals', <DealSheet />)} />
+          )}
+          {floor.ending && (
+            <Button
+              label="Export as CSV"
+              variant="quiet"
+              onPress={() =>
+                saveCsv(api('GET /tournaments/:tournamentId/cash-up-export', { tournamentId: tournament.id }))
+              }
+            />
           )}
         </>
       }

@@ -1,0 +1,1 @@
+export { PublicTableScreen as default } from '../../features/leagues';

@@ -1,0 +1,49 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Loaded, linkTo, useApiMutation, useApiQuery } from '../../data';
+import { Disclosure, LongList, Screen, SharedLink, Text } from '../../ui';
+import { Podium } from './podium';
+import { StandingRow } from './standing-row';
+
+export function PublicTableScreen(): ReactNode {
+  const { code } = useLocalSearchParams<{ code: string }>();
+  const table = useApiQuery('GET /standings/:code', { code });
+  return (
+    <Screen title={table.data?.name ?? 'Standings'} isTab holdsList>
+      <Loaded query={table}>
+        {({ items }) => (
+          <LongList
+            items={items.map((row, index) => ({ ...row, key: String(index) }))}
+            keyOf={({ key }) => key}
+            header={
+              items.length > 0 ? (
+                <Podium rows={items.filter(({ points }) => points > 0)} />
+              ) : (
+                <Text tone="muted">No rounds played yet.</Text>
+              )
+            }
+          >
+            {(row) => <StandingRow row={row} />}
+          </LongList>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+export function PublicLink({ leagueId }: { leagueId: string }): ReactNode {
+  const code = useApiQuery('GET /leagues/:leagueId/public-link', { leagueId }).data?.code;
+  const create = useApiMutation('POST /leagues/:leagueId/public-link');
+  const revoke = useApiMutation('DELETE /leagues/:leagueId/public-link');
+  return (
+    <Disclosure title="Public link" summary={code ? 'On' : 'Off'}>
+      <SharedLink
+        url={code ? linkTo(`/standings/${code}`) : null}
+        explanation="Anyone with the link sees the names and points, with no sign-in."
+        isBusy={create.isPending || revoke.isPending}
+        onCreate={() => create.mutate({ leagueId })}
+        onRevoke={() => revoke.mutate({ leagueId })}
+      />
+    </Disclosure>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReplyOf } from '@poker/contract';
+import { eq } from 'drizzle-orm';
+import { newLinkCode } from '../../auth/codes';
+import { type Db, only } from '../../db/database';
+import { leagues } from '../../db/schema/leagues';
+import { Refused } from '../../refused';
+import { loadSeason } from './season';
+import { namedRows } from './table';
+
+export async function loadPublicLink(db: Db, leagueId: string): Promise<{ code: string | null }> {
+  return only(await db.select({ code: leagues.publicCode }).from(leagues).where(eq(leagues.id, leagueId)));
+}
+
+export async function renewPublicLink(db: Db, leagueId: string): Promise<{ code: string }> {
+  const code = newLinkCode();
+  await db.update(leagues).set({ publicCode: code }).where(eq(leagues.id, leagueId));
+  return { code };
+}
+
+export async function revokePublicLink(db: Db, leagueId: string): Promise<void> {
+  await db.update(leagues).set({ publicCode: null }).where(eq(leagues.id, leagueId));
+}
+
+export async function loadPublicTable(db: Db, code: string): Promise<ReplyOf<'GET /standings/:code'>> {
+  const [league] = await db.select().from(leagues).where(eq(leagues.publicCode, code));
+  if (!league) throw new Refused(404, 'link-revoked', 'This table is no longer public.');
+  return { name: league.name, items: await namedRows(db, await loadSeason(db, league.id)) };
+}

@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
+import type { Member } from '../../auth/membership';
+import type { Db } from '../../db/database';
+import { claims, clubs, players } from '../../db/schema/clubs';
+import { adjustments } from '../../db/schema/leagues';
+import { results } from '../../db/schema/results';
+import { entries, tournaments } from '../../db/schema/tournaments';
+import { announceStale } from '../../live/announce';
+import { conflict, notFound } from '../../refused';
+import { changeFloor, refusedByRules } from '../floor';
+
+export async function requireGuest(db: Db, clubId: string, guestId: string): Promise<void> {
+  const isGuest = and(
+    eq(players.id, guestId),
+    eq(players.clubId, clubId),
+    eq(players.status, 'active'),
+    isNull(players.userId),
+  );
+  if (!(await db.$count(players, isGuest))) throw notFound('guest');
+}
+
+/** Only a guest is merged away, since a member's record is tied to their account. */
+export function mergeGuest(
+  db: Db,
+  { clubId, playerId: actorId }: Member,
+  guestId: string,
+  intoId: string,
+): Promise<void> {
+  return db.transaction(async (tx) => {
+    await tx.select({ id: clubs.id }).from(clubs).where(eq(clubs.id, clubId)).for('no key update');
+    await requireGuest(tx, clubId, guestId);
+    const isInClub = await tx.$count(
+      players,
+      and(eq(players.id, intoId), eq(players.clubId, clubId), eq(players.status, 'active')),
+    );
+    if (!isInClub || intoId === guestId) throw notFound('other player');
+
+    const nights = await tx
+      .select({
+        id: tournaments.id,
+        name: tournaments.name,
+        hasLog: isNotNull(tournaments.lastActionId),
+        bothPlayed: sql<boolean>`${entries.floorState} is not null and exists (
+          select from entries other where other.tournament_id = ${tournaments.id} and other.player_id = ${intoId} and other.floor_state is not null)`,
+      })
+      .from(entries)
+      .innerJoin(tournaments, eq(tournaments.id, entries.tournamentId))
+      .where(eq(entries.playerId, guestId))
+      .orderBy(tournaments.id);
+    const shared = nights.find(({ bothPlayed }) => bothPlayed);
+    if (shared) throw conflict('both-played', `They both played ${shared.name}, so they are two people.`);
+
+    for (const { id } of nights.filter(({ hasLog }) => hasLog)) {
+      await changeFloor(tx, id, async (draft) => {
+        const refusal = draft.record(
+          { type: 'merge', playerId: guestId, intoId },
+          { id: randomUUID(), atMs: draft.nowMs, actorId },
+        );
+        if (refusal) throw await refusedByRules(tx, refusal, draft.ledger);
+      });
+    }
+    const logless = nights.filter(({ hasLog }) => !hasLog).map(({ id }) => id);
+    for (const table of [entries, results]) {
+      await tx
+        .update(table)
+        .set({ playerId: intoId })
+        .where(and(eq(table.playerId, guestId), inArray(table.tournamentId, logless)));
+    }
+    await tx.update(adjustments).set({ playerId: intoId }).where(eq(adjustments.playerId, guestId));
+    await tx.update(players).set({ status: 'removed' }).where(eq(players.id, guestId));
+    await tx.delete(claims).where(eq(claims.guestId, guestId));
+    await announceStale(
+      tx,
+      `club:${clubId}`,
+      'GET /clubs/:clubId/players',
+      'GET /clubs/:clubId/claims',
+      'GET /leagues/:leagueId/standings',
+      'GET /me/results',
+    );
+  });
+}
