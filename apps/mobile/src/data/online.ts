@@ -9,7 +9,7 @@ const PROBE_EVERY_MS = 2_000;
 export const useConnection = create(() => ({ isOnline: true, isLive: false }));
 
 export const useIsOnline = (): boolean => useConnection((connection) => connection.isOnline);
-export const isOnline = (): boolean => useConnection.getState().isOnline;
+const isOnline = (): boolean => useConnection.getState().isOnline;
 
 let isProbing = false;
 let nextProbe: ReturnType<typeof setTimeout> | undefined;

@@ -4,7 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 import RootLayout from '../app/_layout';
 import { queryClient } from '../data';
 
-export const ME = { id: 'a3c1f0de-0000-4000-8000-000000000001', displayName: 'Maya R.', passCode: 'ABCD2345EFGH6789' };
+const ME = { id: 'a3c1f0de-0000-4000-8000-000000000001', displayName: 'Maya R.', passCode: 'ABCD2345EFGH6789' };
 export const TOKEN = `header.${btoa(JSON.stringify({ sub: ME.id }))}.signature`;
 
 /**

@@ -41,7 +41,6 @@ export function Chart({ label, values, range: [bottom, top], format = String }: 
           endSpacing={0}
           spacing={(plotWidth - 16) / Math.max(1, values.length - 1)}
           disableScroll
-          overflowBottom={8}
           color={accent}
           thickness={2.5}
           dataPointsColor={accent}
@@ -60,8 +59,8 @@ export function Chart({ label, values, range: [bottom, top], format = String }: 
   );
 }
 
-/** First place is at the top. The axis ends on an odd number, so that its middle is a whole place. */
+/** First place is at the top. The axis ends on the next odd number past the worst, so that its middle is a whole place. */
 export function PlaceChart({ label, places }: { label: string; places: number[] }): ReactNode {
-  const worst = Math.max(3, ...places);
-  return <Chart label={`${label}: ${places.join(', ')}`} values={places} range={[worst + 1 - (worst % 2), 1]} />;
+  const worst = Math.max(...places);
+  return <Chart label={`${label}: ${places.join(', ')}`} values={places} range={[worst + 1 + (worst % 2), 1]} />;
 }

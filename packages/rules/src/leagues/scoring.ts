@@ -1,4 +1,4 @@
-import { countFromOne, sum } from '../lists';
+import { countFromOne } from '../lists';
 import { compileFormula, FormulaFault, type FormulaValues } from './formula';
 
 export const LEAGUE_LIMITS = {
@@ -31,12 +31,13 @@ export type ScoredResult = Omit<FormulaValues, 'table'> & { tieSize: number };
 /** Tied players share the points of the places that they cover. Null where the formula has no answer. */
 export function scorer({ pointsTable, formula }: Scoring): (result: ScoredResult) => number | null {
   const score = formula === null ? ({ table }: FormulaValues) => table : compileFormula(formula);
-  return (result) => {
-    const places = countFromOne(result.tieSize).map((offset) => result.place + offset - 1);
+  return ({ place: best, tieSize, players, buyIn, spent, pool, knockouts }) => {
     try {
-      return (
-        sum(places.map((place) => score({ ...result, place, table: pointsTable[place - 1] ?? 0 }))) / result.tieSize
-      );
+      let total = 0;
+      for (let place = best; place < best + tieSize; place++) {
+        total += score({ place, players, buyIn, spent, pool, knockouts, table: pointsTable[place - 1] ?? 0 });
+      }
+      return total / tieSize;
     } catch (error) {
       if (error instanceof FormulaFault) return null;
       throw error;

@@ -56,6 +56,7 @@ interface Tally {
   playerId: string;
   scores: Score[];
   adjustment: number;
+  earned: number;
   points: number;
   bestPlace: number;
   timesAtBest: number;
@@ -75,6 +76,7 @@ function tallyOf(tallies: Tallies, playerId: string): Tally {
     playerId,
     scores: [],
     adjustment: 0,
+    earned: 0,
     points: 0,
     bestPlace: Number.MAX_SAFE_INTEGER,
     timesAtBest: 0,
@@ -100,7 +102,11 @@ function addRound(tallies: Tallies, round: readonly Score[], bestOf: number | nu
   for (const score of round) {
     const tally = tallyOf(tallies, score.playerId);
     tally.scores.push(score);
-    tally.points = settled(tally.adjustment + sum(countingScores(tally.scores, bestOf).map(({ points }) => points)));
+    const isEveryScoreCounted = tally.scores.length <= (bestOf ?? Number.POSITIVE_INFINITY);
+    tally.earned = isEveryScoreCounted
+      ? tally.earned + score.points
+      : sum(countingScores(tally.scores, bestOf).map(({ points }) => points));
+    tally.points = settled(tally.adjustment + tally.earned);
     if (score.place < tally.bestPlace) [tally.bestPlace, tally.timesAtBest] = [score.place, 0];
     if (score.place === tally.bestPlace) tally.timesAtBest += 1;
     tally.hasAppeared = true;

@@ -27,7 +27,9 @@ interface WordsProps {
 }
 
 export function Words({ size, tone, weight = 'semibold', style, children }: WordsProps): ReactNode {
-  const fontSize = size * useBoardUnit().unit;
+  const { unit, isUpright } = useBoardUnit();
+  // On a phone held upright, the small print would be too small.
+  const fontSize = size * unit * (isUpright && size < 2.2 ? 1.3 : 1);
   return (
     <Text
       tone={tone}
@@ -110,7 +112,7 @@ function Level({ night }: { night: BoardData }): ReactNode {
     <View
       style={{
         width: 50 * unit,
-        flexGrow: Number(isUpright),
+        paddingVertical: isUpright ? 4 * unit : 0,
         alignSelf: 'center',
         alignItems: 'center',
         justifyContent: 'center',

@@ -52,8 +52,8 @@ export function InboxScreen(): ReactNode {
                   key={item.id}
                   role="link"
                   icon={ICONS[item.kind]}
-                  title={item.body}
-                  detail={`${item.title} · ${formatDayAndTime(item.createdAt)}`}
+                  title={item.title}
+                  detail={`${item.body}\n${formatDayAndTime(item.createdAt)}`}
                   trailing={item.isRead ? undefined : <Pill tone="accent" label="New" />}
                   onPress={() => openNotification(item)}
                 />

@@ -40,7 +40,7 @@ function Net({ record: { currency, spent, netOverTime } }: { record: MoneyRecord
   const net = netOverTime.at(-1) ?? 0;
   const step = fromWholeUnits(10, currency);
   const range: [number, number] = [
-    Math.floor(Math.min(0, ...netOverTime) / step) * step,
+    Math.floor((Math.min(0, ...netOverTime) - 1) / step) * step,
     Math.ceil(Math.max(1, ...netOverTime) / step) * step,
   ];
   return (

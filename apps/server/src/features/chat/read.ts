@@ -21,6 +21,13 @@ export interface Reader extends Member {
 }
 
 async function select(db: Db, tournamentId: string, where: SQL | undefined, limit: number): Promise<Message[]> {
+  // The page is picked before anything is joined, whatever the planner believes about a lobby's size.
+  const page = db
+    .select({ id: messages.id })
+    .from(messages)
+    .where(and(eq(messages.tournamentId, tournamentId), where))
+    .orderBy(desc(messages.seq))
+    .limit(limit);
   const rows = await db
     .select({
       message: messages,
@@ -35,9 +42,8 @@ async function select(db: Db, tournamentId: string, where: SQL | undefined, limi
     .innerJoin(players, eq(players.id, messages.authorId))
     .leftJoin(quoted, eq(quoted.id, messages.replyToId))
     .leftJoin(quotedAuthor, eq(quotedAuthor.id, quoted.authorId))
-    .where(and(eq(messages.tournamentId, tournamentId), where))
-    .orderBy(desc(messages.seq))
-    .limit(limit);
+    .where(sql`${messages.id} = any(array(${page}))`)
+    .orderBy(desc(messages.seq));
 
   const textOf = (body: string | null): Pick<Message, 'body' | 'deleted'> => ({
     body: body ?? '',

@@ -32,9 +32,17 @@ export async function loadSeason(db: Db, leagueId: string, otherScoring?: Scorin
   const score = scorer(scoring);
 
   const rounds = nights.map(({ rows, currency, buyIn, pool, startsAt, ...round }) => {
-    const night = { buyIn: toWholeUnits(buyIn, currency), pool: toWholeUnits(pool, currency) };
+    const whole = (amount: number): number => toWholeUnits(amount, currency);
     const scores = (rows ?? []).map(([playerId, place, tieSize, players, spent, knockouts]) => {
-      const points = score({ ...night, place, tieSize, players, knockouts, spent: toWholeUnits(spent, currency) });
+      const points = score({
+        place,
+        tieSize,
+        players,
+        knockouts,
+        spent: whole(spent),
+        buyIn: whole(buyIn),
+        pool: whole(pool),
+      });
       return { playerId, place, players, points: (points ?? 0) * round.multiplier, hasFault: points === null };
     });
     return { ...round, startsAt: startsAt.toISOString(), isFinished: rows !== null, scores };

@@ -24,7 +24,7 @@ const HEADER_WITHIN_ROWS = 25;
 const SAMPLE_ROWS = 300;
 const MOST_DOUBTS = 100;
 
-export const keyOf = (header: Cell): string =>
+const keyOf = (header: Cell): string =>
   String(header)
     .normalize('NFD')
     .toLowerCase()
