@@ -105,6 +105,16 @@ describe('results', async () => {
     expect(doubts).toEqual([{ row: 4, message: 'Vik has “$5” but no place (“Bounty”), and was left out.' }]);
   });
 
+  test('a row of totals is neither a result nor the header', async () => {
+    const { tournaments } = await history('Player,Place,Won,Chips,Hands\nJo,1,30,5,9\nVik,2,10,2,4\nTotal,3,40,7,13');
+    expect(tournaments.map(rowsOf)).toEqual([
+      [
+        ['Jo', 1, 3000],
+        ['Vik', 2, 1000],
+      ],
+    ]);
+  });
+
   test('a date that the file does not settle is asked about', async () => {
     const file = 'Date,Player,Place\n03/04/2026,Jo,1';
     await expect(history(file)).rejects.toMatchObject({ code: 'ambiguous-date' });

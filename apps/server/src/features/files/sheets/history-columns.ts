@@ -30,10 +30,12 @@ const WEEK = /^(w|wk|week|r|rd|round|g|game|e|event|night|t|tournament)?#?\d{1,3
 const SEASON =
   /^(total|totalpoints|pointstotal|seasonpoints|played|games|gamesplayed|events|nights|buyins|wins|finaltables)$/;
 
-/** Bare numbers count only beside a known word, or every row of results would look like a header. */
+/** Bare numbers count as weeks only in a run beside a known word, or a row of totals would pass for the header. */
 export function recognisedHeaders(keys: string[]): number {
   const known = keys.filter((key) => HEADER_WORDS.has(key)).length;
-  const weeks = keys.filter((key) => WEEK.test(key) && (known > 0 || /^\D/.test(key))).length;
+  const numbers = keys.filter((key) => /^\d+$/.test(key)).map(Number);
+  const areNumbered = known > 0 && numbers.every((number, at) => number === (numbers[0] ?? 0) + at);
+  const weeks = keys.filter((key) => WEEK.test(key) && (areNumbered || /^\D/.test(key))).length;
   const isAllWords = keys.filter((key) => key !== '').length > 1 && !keys.some((key) => /\d/.test(key));
   return known + weeks > 1 || isAllWords ? known + weeks : 0;
 }
