@@ -35,3 +35,45 @@ test('a finished tournament orders the podium by the league’s points, and a ne
   await button(staff, 'Use these rules').click();
   await expect(player.getByRole('img', { name: '1st: Ana, 3 pts' })).toBeVisible();
 });
+
+test('staff double a night, adjust points and export; a player filters results by season', async ({
+  phone,
+  server,
+}) => {
+  const club = await createClub(server, ['Ana']);
+  const {
+    clubId,
+    host,
+    members: [ana],
+  } = club;
+  const league = { name: 'Winter', seasonStart: '2027-01-01', seasonEnd: '2027-06-01', pointsTable: [10, 6] };
+  const { id: leagueId } = await host.api('POST /clubs/:clubId/leagues', { clubId, body: league });
+  const night = await createTournament(club, { leagueId });
+  await night.finishInOrder([host.playerId, ana.playerId]);
+  await (await createTournament(club)).finishInOrder([ana.playerId, host.playerId]);
+  const page = await phone(host, `/leagues/${leagueId}`);
+  const exported = async () =>
+    (await Promise.all([page.waitForEvent('download'), button(page, 'Export as CSV').click()]))[0].suggestedFilename();
+
+  await button(page, 'Edit league').click();
+  await button(page, 'Nights that count more').click();
+  await page.getByRole('radio', { name: '×2' }).click();
+  await button(page, 'Back').click();
+  await button(page, /Ana.*12$/).click();
+  await button(page, 'Adjust points').click();
+  await field(page, /Points to add/).fill('-2,5');
+  await field(page, 'Reason').fill('Late');
+  await button(page, 'Adjust').click();
+  await expect(page.getByRole('dialog')).toContainText(/Ana · 9\.5 pts.*× 2.*Late/);
+  await button(page, 'Close').click();
+  expect(await exported()).toBe('Winter.csv');
+
+  await page.goto(`/tournaments/${night.tournamentId}/run`);
+  await page.getByRole('tab', { name: 'Cash' }).click();
+  expect(await exported()).toBe('Friday-Deepstack-cash-up.csv');
+
+  await page.goto('/results');
+  await expect(page.getByRole('group', { name: 'Avg finish' })).toContainText('1.5');
+  await page.getByRole('radio', { name: 'Winter' }).click();
+  await expect(page.getByRole('group', { name: 'Avg finish' })).toContainText('1.0');
+});
