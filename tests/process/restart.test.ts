@@ -80,3 +80,16 @@ test('a first start that was cut short is begun again', async () => {
   await database.close();
   expect(fs.readdirSync(dataDir).sort()).toEqual(['database', 'lock']);
 });
+
+test('the embedded database vacuums itself', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => vi.useRealTimers());
+  const database = await openEmbedded((await newStorage()).dataDir, console);
+  const wasVacuumed = () => database.db.$count(sql`pg_class`, sql`relname = 'secrets' and relallvisible > 0`);
+  await database.db.execute(sql`insert into secrets values ('name', '')`);
+  expect(await wasVacuumed()).toBe(0);
+  vi.advanceTimersToNextTimer();
+  await new Promise((resolve) => setTimeout(resolve));
+  expect(await wasVacuumed()).toBe(1);
+  await database.close();
+});
